@@ -1,0 +1,77 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const APP = ['index.js', 'App.js', 'palette.js', '{pages,components,contexts,core,device}/**'];
+
+// Each layer, and all that it may import from the project besides itself.
+const LAYERS = {
+    'index.js': ['App.js', 'core', 'device'],
+    'App.js': ['pages', 'components', 'contexts', 'core', 'palette.js'],
+    pages: ['components', 'contexts', 'core', 'palette.js'],
+    components: ['contexts', 'core', 'palette.js'],
+    contexts: ['core', 'palette.js'],
+    'palette.js': [],
+    device: ['core'],
+    core: [],
+    server: [],
+};
+const CORE_LAYERS = {
+    'core/editing': ['core/notebook', 'core/kinds', 'core/lock', 'core/text'],
+    'core/sync': ['core/notebook', 'core/kinds', 'core/lock', 'core/text'],
+    'core/notebook': ['core/kinds', 'core/lock', 'core/text'],
+    'core/kinds': ['core/text'],
+    'core/lock': [],
+    'core/text': [],
+};
+
+const zonesOf = (layers, outside = []) =>
+    Object.entries(layers).map(([target, allowed]) => ({
+        target,
+        from: [...Object.keys(layers), ...outside].filter((layer) => layer !== target && !allowed.includes(layer)),
+    }));
+
+const NOT_IN_HERMES = 'Hermes lacks this, so it would pass in Node and crash on a phone.';
+
+export default defineConfig([
+    { ignores: ['dist', 'android', 'ios', 'test-results', '**/.expo'] },
+    js.configs.recommended,
+    expo,
+    {
+        rules: {
+            'import/no-restricted-paths': [
+                'error',
+                { zones: [...zonesOf(LAYERS, ['dev', 'test', 'bench']), ...zonesOf(CORE_LAYERS)] },
+            ],
+            'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+            // Control characters, joiners and accents are what this app's patterns are about.
+            'no-control-regex': 'off',
+            'no-misleading-character-class': 'off',
+            'prefer-const': ['error', { destructuring: 'all' }],
+        },
+    },
+    {
+        files: APP,
+        rules: {
+            'no-console': 'error',
+            'no-restricted-globals': ['error', '__DEV__'],
+            'no-restricted-properties': [
+                'error',
+                { object: 'Intl', property: 'Segmenter', message: NOT_IN_HERMES },
+                { property: 'toSorted', message: NOT_IN_HERMES },
+            ],
+            'no-restricted-syntax': [
+                'error',
+                { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
+                { selector: '[callee.name="RegExp"][arguments.1.value=/v/]', message: NOT_IN_HERMES },
+            ],
+        },
+    },
+    {
+        files: ['core/**'],
+        rules: { 'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*', 'node:*'] }] },
+    },
+    { files: ['{server,test,bench,dev,plugins}/**', '*.config.js'], languageOptions: { globals: globals.node } },
+    { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
+]);
