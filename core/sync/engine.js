@@ -1,0 +1,207 @@
+import { createPacer } from '../clock.js';
+import { hasSeen, headOf } from '../notebook/ancestry.js';
+import { receive } from '../notebook/clash.js';
+import { inBatches } from '../queue.js';
+import { Refusal } from '../refusal.js';
+
+const SLICE = { count: 64, weight: 500_000 };
+const BATCH = { count: 256, weight: 1_500_000 };
+// While one batch travels, the next is being sealed.
+const BATCHES_AT_ONCE = 3;
+const MOST_FRUITLESS_ROUNDS = 5;
+const MOST_SKIPPED_STORED = 10_000;
+
+const weighCard = (card) => card.size ?? 0;
+
+/** Moves notes between the notebook and a `remote` of `{ pull, push }`, under one token, until `signal` aborts. */
+export class Engine {
+    /** Records for notes that are being typed in, by id. */
+    waiting = new Map();
+    #context;
+    #cursor;
+    #skipped;
+    #ownRevisions = new Set();
+    #pause;
+
+    /** `refused` maps the id of each note that the server won't take to `{ pending, reason }`. */
+    constructor({ notebook, store, clock, state, remote, codec, busyFor, refused, signal, appVersion, onProgress }) {
+        this.#context = { notebook, store, state, remote, codec, busyFor, refused, signal, appVersion, onProgress };
+        const { cursor, skipped, skippedBy } = state.value;
+        const isUpgraded = skipped.length > 0 && skippedBy !== appVersion;
+        this.#cursor = isUpgraded ? 0 : cursor;
+        this.#skipped = new Set(isUpgraded ? [] : skipped);
+        this.#pause = createPacer(clock);
+    }
+
+    /** Takes in everything new, and returns how many records that was. `options` go to the first request. */
+    async pull(options) {
+        const { remote, store, onProgress } = this.#context;
+        let received = 0;
+        for (let next = remote.pull(this.#cursor, options); next;) {
+            const page = await next;
+            next = page.more && remote.pull(page.revision);
+            // The next page may fail while this one is being taken in; the loop meets that failure in its turn.
+            if (next) next.catch(() => {});
+            for (const records of inBatches(page.records, { ...SLICE, weigh: (record) => record.payload.length })) {
+                await Promise.all(records.map((record) => this.#take(record)));
+                received += records.length;
+                onProgress({ received });
+                await this.#breathe();
+            }
+            this.#cursor = Math.max(this.#cursor, page.revision);
+            this.#storeState();
+            await store.flush();
+        }
+        return received;
+    }
+
+    /** Sends every pending note that nothing holds back. */
+    async push() {
+        await this.#takeWaiting();
+        for (let fruitless = 0, due = this.#due(); due.length > 0; due = this.#due()) {
+            if (fruitless === MOST_FRUITLESS_ROUNDS)
+                throw new Refusal('unavailable', 'The server keeps refusing changes.');
+            const batches = inBatches(due, { ...BATCH, weigh: weighCard });
+            let sent = 0;
+            const work = async () => {
+                for (const cards of batches) {
+                    const accepted = await this.#pushBatch(cards);
+                    sent += accepted;
+                    this.#context.onProgress({ sent, total: due.length });
+                }
+            };
+            const workers = await Promise.allSettled(Array.from({ length: BATCHES_AT_ONCE }, work));
+            const failed = workers.find(({ status }) => status === 'rejected');
+            if (failed) throw failed.reason;
+            fruitless = sent > 0 ? 0 : fruitless + 1;
+        }
+    }
+
+    async #breathe() {
+        await this.#pause();
+        if (this.#context.signal.aborted) throw new Refusal('stopped', 'Sync was stopped.');
+    }
+
+    #due() {
+        const { notebook, refused } = this.#context;
+        const isHeld = ({ id, local }) =>
+            this.waiting.has(id) || this.#skipped.has(id) || refused.get(id)?.pending === local.pending;
+        return [...notebook.cards.values()].filter((card) => card.local.pending && !isHeld(card));
+    }
+
+    #storeState() {
+        const { state, signal, appVersion } = this.#context;
+        while (this.#ownRevisions.has(this.#cursor + 1)) this.#cursor++;
+        for (const revision of this.#ownRevisions) if (revision <= this.#cursor) this.#ownRevisions.delete(revision);
+        // A record that is only waiting in memory must be pulled again after a restart.
+        const cursor = Math.min(this.#cursor, ...[...this.waiting.values()].map(({ revision }) => revision - 1));
+        const skipped = [...this.#skipped].slice(0, MOST_SKIPPED_STORED);
+        const { value } = state;
+        const isSame =
+            cursor === value.cursor && skipped.length === value.skipped.length && appVersion === value.skippedBy;
+        if (!isSame && !signal.aborted) state.set({ cursor, skipped, skippedBy: appVersion });
+    }
+
+    /** Changes a note unless the engine has been stopped, since its revisions may no longer mean anything. */
+    #update(id, change, options) {
+        const { notebook, signal } = this.#context;
+        return notebook.update(id, (entry) => signal.aborted || change(entry), options);
+    }
+
+    async #takeWaiting() {
+        for (const record of [...this.waiting.values()]) {
+            if (this.#context.busyFor(record.id) > 0) continue;
+            await this.#take({ ...record });
+            if (this.waiting.get(record.id) === record) this.waiting.delete(record.id);
+        }
+        this.#storeState();
+    }
+
+    async #take(record) {
+        const { notebook, codec, busyFor } = this.#context;
+        const { id, revision } = record;
+        if (revision <= notebook.cards.get(id)?.local.revision) return;
+        const cloud = await codec.open(record);
+        if (!cloud) return void this.#skipped.add(id);
+        this.#skipped.delete(id);
+        await this.#update(id, async (entry) => {
+            if (revision <= entry.local.revision) return;
+            if (entry.note && busyFor(id) > 0 && !hasSeen(entry.note, headOf(cloud))) {
+                if (!(this.waiting.get(id)?.revision > revision)) this.waiting.set(id, record);
+                return;
+            }
+            await receive(entry, cloud);
+            entry.local.revision = revision;
+        }).catch((error) => {
+            if (error.code !== 'damaged') throw error;
+            this.#skipped.add(id);
+        });
+    }
+
+    /** Returns how many of the notes the cloud accepted. */
+    async #pushBatch(cards) {
+        const { notebook, codec, refused } = this.#context;
+        const outgoing = [];
+        await notebook.readEach(cards, async (batch) => {
+            for (const slice of inBatches(batch, { ...SLICE, weigh: ({ card }) => weighCard(card) })) {
+                const seal = async ({ card: { id, local }, note }) => {
+                    if (note) outgoing.push({ note, local, payload: await codec.seal(note) });
+                    else refused.set(id, { pending: local.pending, reason: 'It is damaged on this device.' });
+                };
+                await Promise.all(slice.map(seal));
+                await this.#breathe();
+            }
+        });
+        const accepted = await Promise.all(outgoing.map((each) => this.#pushOne(each)));
+        this.#storeState();
+        return accepted.filter(Boolean).length;
+    }
+
+    async #pushOne({ note, local, payload }) {
+        const { remote, refused } = this.#context;
+        const { id } = note;
+        let outcome;
+        try {
+            outcome = await remote.push({ id, deleted: note.content.deleted ?? false, payload }, local.revision ?? 0);
+        } catch (error) {
+            if (error.code !== 'refused' && error.code !== 'full') throw error;
+            refused.set(id, { pending: local.pending, reason: error.message });
+            return false;
+        }
+        // A delete may have made room for the notes that a full notebook turned away.
+        if (note.content.deleted) refused.clear();
+        refused.delete(id);
+        if (!outcome.conflict) {
+            await this.#update(id, (entry) => acknowledge(entry, local, outcome.revision), { withNote: false });
+            if (this.#context.notebook.cards.get(id).local.pending)
+                await this.#update(id, (entry) => rebase(entry, note, outcome.revision));
+            return true;
+        }
+        if (!(outcome.record?.revision > local.revision)) {
+            // The cloud doesn't have what this device last matched, so only the vectors can tell what follows what.
+            const forget = (entry) =>
+                entry.local.revision === local.revision &&
+                Object.assign(entry.local, { revision: undefined, unsent: true });
+            await this.#update(id, forget, { withNote: false });
+        }
+        if (outcome.record) await this.#take(outcome.record);
+        return false;
+    }
+}
+
+/** An acknowledgement clears only what its push carried. */
+async function acknowledge(entry, local, revision) {
+    if (revision <= entry.local.revision) return;
+    entry.local.revision = revision;
+    if (entry.local.pending !== local.pending) return;
+    entry.local.pending = undefined;
+    await entry.markSent();
+}
+
+/** For a note that changed during its push: what the cloud now has is the merge base. */
+async function rebase(entry, sent, revision) {
+    const { content } = entry.note;
+    if (entry.local.revision !== revision) return;
+    if (content.stamp === sent.content.stamp) await entry.markSent();
+    else if (!content.deleted) await entry.addVersion(sent.content, 'base');
+}
