@@ -1,0 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
+
+// Left on, it would put new top rows off the screen.
+const FOLLOW_THE_TOP = { disabled: true };
+
+export default function List(props) {
+    return <FlashList maintainVisibleContentPosition={FOLLOW_THE_TOP} keyboardShouldPersistTaps="handled" {...props} />;
+}

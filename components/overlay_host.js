@@ -1,0 +1,70 @@
+import { useEffect, useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { OverlayContext } from '../contexts/overlay_context.js';
+import { useServices } from '../contexts/services_context.js';
+import { explain } from '../core/refusal.js';
+import Toast from './toast.js';
+
+/** Draws sheets, dialogs and notices over the app. Only the top layer can be reached or read out. */
+export default function OverlayHost({ children }) {
+    const { focus, crypto } = useServices();
+    const [layers, setLayers] = useState([]);
+    const [toast, setToast] = useState(null);
+
+    const overlays = useMemo(() => {
+        const notify = (message) => setToast({ message, key: crypto.randomId() });
+        const closeWhere = (matches, result) =>
+            setLayers((all) =>
+                all.map((layer) => (matches(layer) && !layer.closed ? { ...layer, closed: true, result } : layer)),
+            );
+        return {
+            notify,
+            present: (Content, props) =>
+                new Promise((resolve) => {
+                    const key = crypto.randomId();
+                    const onClose = (result) => closeWhere((layer) => layer.key === key, result);
+                    const layer = { key, Content, props, onClose, resolve, returnFocus: focus.setAside() };
+                    setToast(null);
+                    setLayers((all) => [...all, layer]);
+                }),
+            dismissAll: () => closeWhere(() => true),
+            async attempt(task, failure) {
+                try {
+                    return await task();
+                } catch (error) {
+                    notify(explain(error, failure));
+                }
+            },
+        };
+    }, [focus, crypto]);
+
+    // A layer answers once it has left the screen, when what lay under it can take focus again.
+    useEffect(() => {
+        const closed = layers.filter((layer) => layer.closed);
+        if (closed.length === 0) return;
+        closed[0].returnFocus();
+        for (const { resolve, result } of closed) resolve(result);
+        queueMicrotask(() => setLayers((all) => all.filter((layer) => !closed.includes(layer))));
+    }, [layers]);
+
+    const shown = layers.filter((layer) => !layer.closed);
+    const covered = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered, style: StyleSheet.absoluteFill });
+    const giveUp = (onClose) => (error) => {
+        onClose();
+        overlays.notify(explain(error));
+    };
+    return (
+        <OverlayContext value={overlays}>
+            <View {...covered(shown.length > 0)}>{children}</View>
+            {shown.map(({ key, Content, props, onClose }, index) => (
+                <View key={key} {...covered(index < shown.length - 1)}>
+                    <ErrorBoundary fallback={null} onError={giveUp(onClose)}>
+                        <Content {...props} onClose={onClose} />
+                    </ErrorBoundary>
+                </View>
+            ))}
+            {toast && <Toast key={toast.key} message={toast.message} onDone={setToast} />}
+        </OverlayContext>
+    );
+}

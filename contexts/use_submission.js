@@ -1,0 +1,24 @@
+import { useRef, useState } from 'react';
+import { explain } from '../core/refusal.js';
+
+/** Runs one task at a time for a form. The task is given `onProgress`; a failure becomes `{ code, message }`. */
+export function useSubmission() {
+    const [state, setState] = useState({});
+    const running = useRef(false);
+
+    async function submit(task) {
+        if (running.current) return;
+        running.current = true;
+        setState({ busy: true });
+        try {
+            await task((progress) => setState({ busy: true, progress }));
+            setState({});
+        } catch (error) {
+            setState({ failure: { code: error.code, message: explain(error) } });
+        } finally {
+            running.current = false;
+        }
+    }
+
+    return { ...state, submit };
+}

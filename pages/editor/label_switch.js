@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import SwitchRow from '../../components/switch_row.js';
+import { useObserved } from '../../contexts/services_context.js';
+import { GUTTER } from '../../palette.js';
+
+export default function LabelSwitch({ note, actions, readOnly }) {
+    const value = useObserved(note, ({ flags }) => flags.firstLineIsLabel ?? false);
+    const onChange = (firstLineIsLabel) => actions.setFlags(note.id, { firstLineIsLabel });
+    return (
+        <SwitchRow
+            label="First line is a label"
+            value={value}
+            disabled={readOnly}
+            style={styles.row}
+            onChange={onChange}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { marginHorizontal: GUTTER },
+});
