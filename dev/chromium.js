@@ -1,0 +1,11 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const onPath = process.env.PATH.split(path.delimiter)
+    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)))
+    .find(existsSync);
+
+/** Playwright's options for the Chromium that CHROMIUM_PATH names, or else the one on PATH. */
+export const launchOptions = { executablePath: process.env.CHROMIUM_PATH ?? onPath };
+
+if (!launchOptions.executablePath) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import App from '../App.js';
+import config from '../app.json';
+import { systemClock } from '../core/clock.js';
+import { withDemoNotes } from './demo.js';
+import { clipboard, crypto, files, network, screenGuard, shareText, system } from './stand_ins/browser.js';
+import { focus } from './stand_ins/focus.js';
+import Menu from './stand_ins/menu.js';
+import { createBiometrics, secrets } from './stand_ins/secrets.js';
+import { createSpeech } from './stand_ins/speech.js';
+import { storage } from './stand_ins/storage.js';
+
+const switches = new URLSearchParams(location.search);
+
+const device = {
+    appVersion: config.expo.version,
+    syncAddress: process.env.EXPO_PUBLIC_SYNC_URL ?? '',
+    clock: systemClock,
+    fetch: (url, options) => fetch(url, options),
+    locale: new Intl.Collator().resolvedOptions().locale,
+    weekStart: 1,
+    biometrics: createBiometrics(switches.get('biometrics')),
+    speech: createSpeech(switches.get('microphone')),
+    clipboard,
+    crypto,
+    files,
+    focus,
+    Menu,
+    network,
+    screenGuard,
+    secrets,
+    shareText,
+    storage,
+    system,
+};
+const handedIn = switches.has('demo') ? withDemoNotes(device) : device;
+
+registerRootComponent(() => <App device={handedIn} />);
