@@ -14,6 +14,13 @@ export async function startServer(config) {
     const server = createServer({ keepAliveTimeout: 65_000 }, createApp({ database, wakeups, config }));
     let retryTimer = null;
     let lastTrouble = null;
+    // Node doesn't count a connection that has sent nothing yet as idle, and would wait for it.
+    let underWay = 0;
+    const finished = () => underWay--;
+    server.on('request', (request, response) => {
+        underWay++;
+        response.on('close', finished);
+    });
 
     async function migrate() {
         try {
@@ -30,7 +37,7 @@ export async function startServer(config) {
     async function stop() {
         clearTimeout(retryTimer);
         const closed = new Promise((resolve) => server.close(resolve));
-        const sweeper = setInterval(() => server.closeIdleConnections(), 20);
+        const sweeper = setInterval(() => underWay === 0 && server.closeAllConnections(), 20);
         const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
         await Promise.all([wakeups.close(), closed]);
         clearInterval(sweeper);

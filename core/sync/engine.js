@@ -140,7 +140,7 @@ export class Engine {
 
     /** Returns how many of the notes the cloud accepted. */
     async #pushBatch(cards) {
-        const { notebook, codec, refused } = this.#context;
+        const { notebook, store, codec, refused } = this.#context;
         const outgoing = [];
         await notebook.readEach(cards, async (batch) => {
             for (const slice of inBatches(batch, { ...SLICE, weigh: ({ card }) => weighCard(card) })) {
@@ -152,6 +152,10 @@ export class Engine {
                 await this.#breathe();
             }
         });
+        // A merged record claims to include the text that lost, so that text must be safely stored first.
+        if (outgoing.some(({ local }) => local.held) && !(await store.flush())) {
+            throw new Refusal('unavailable', 'Notes could not be saved on this device.');
+        }
         const accepted = await Promise.all(outgoing.map((each) => this.#pushOne(each)));
         this.#storeState();
         return accepted.filter(Boolean).length;

@@ -46,7 +46,7 @@ function memoryFiles() {
 }
 
 /** The whole core on adapters in memory, with a few shorthands so that a test reads as a story. */
-export async function startDevice({ cloud, ...given } = {}) {
+export async function startDevice({ cloud, start = startServices, ...given } = {}) {
     const adapters = {
         storage: new MemoryStorage(),
         secrets: memorySecrets(),
@@ -59,7 +59,7 @@ export async function startDevice({ cloud, ...given } = {}) {
         appVersion: '1',
         ...given,
     };
-    const services = await startServices(adapters, cloud);
+    const services = await start(adapters, cloud);
     const { desk, store, locks, versions, sync, notebook } = services;
     const lockOf = (id, password) => (password ? locks.unlock(id, password) : null);
 
@@ -87,7 +87,7 @@ export async function startDevice({ cloud, ...given } = {}) {
         /** Stops dead, and launches again on what was stored. */
         restart(changes) {
             sync.stop();
-            return startDevice({ ...adapters, cloud, storage: adapters.storage.afterCrash(), ...changes });
+            return startDevice({ ...adapters, cloud, start, storage: adapters.storage.afterCrash(), ...changes });
         },
     };
 }

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { cardOf } from '../../../core/notebook/card.js';
+import { Refusal } from '../../../core/refusal.js';
+import { readAddress } from '../../../core/sync/address.js';
+import { openPayload, sealPayload } from '../../../core/sync/payload.js';
+import { createSyncKey, readSyncKey } from '../../../core/sync/sync_key.js';
+import { createHttpCloud } from '../../../core/sync/transport.js';
+import { nodeCrypto as crypto, quickCrypto, startDevice } from '../../support/device.js';
+import { FakeClock, tick } from '../../support/fake_clock.js';
+import { ADDRESS } from '../../support/fleet.js';
+import { runs } from '../../support/random.js';
+
+const refusal = (error) => assert.ok(error instanceof Refusal, error);
+const remoteOn = (fetch, clock = new FakeClock()) =>
+    createHttpCloud({ fetch, clock }).connect(ADDRESS, 'token', { seen: 0 });
+const anyRecord = () => ({ id: randomUUID(), deleted: false, payload: 'AAAA' });
+
+test('a sync key reads the same however it is typed, and any one wrong letter is a typo', async () => {
+    const key = await createSyncKey(crypto);
+    const sloppy = ` ${key.toLowerCase().replace('-', ' – ').replace('-', '\r\n').replaceAll('0', 'o').replaceAll('1', 'l')}\u200B`;
+    assert.equal((await readSyncKey(crypto, sloppy)).secret, (await readSyncKey(crypto, key)).secret);
+    for (const [at, letter] of [...key].entries()) {
+        await assert.rejects(
+            readSyncKey(crypto, key.slice(0, at) + (letter === 'Z' ? 'Y' : 'Z') + key.slice(at + 1)),
+            /typo/,
+        );
+    }
+    const junk = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ minLength: 32, maxLength: 32 }));
+    await fc.assert(
+        fc.asyncProperty(junk, (typed) => assert.rejects(readSyncKey(crypto, typed), { code: 'key' })),
+        runs(500),
+    );
+});
+
+test('an address is forgiven its spaces, slash and scheme, but not plain http to the world', () => {
+    assert.equal(readAddress(' Notes.Example. com/ \n'), 'https://notes.example.com');
+    assert.equal(readAddress('HTTPS://example.com/sync//'), 'https://example.com/sync');
+    assert.equal(readAddress('localhost:8787'), 'http://localhost:8787');
+    assert.equal(readAddress('192.168.1.20:8787/'), 'http://192.168.1.20:8787');
+    for (const typed of [
+        '',
+        'http://example.com',
+        'http://10.0.0.1.example.com',
+        'ftp://example.com',
+        'my server',
+        'a:b@example.com',
+    ]) {
+        assert.throws(() => readAddress(typed), { code: 'address' });
+    }
+});
+
+test('a payload fits only its own record, and any field that is amiss gives a usable note or none', async () => {
+    const phone = await startDevice({ crypto: quickCrypto });
+    const { cipherKey } = await readSyncKey(crypto, await createSyncKey(crypto));
+    const ids = [await phone.create('clear', { kind: 'journal' }), await phone.create('locked')];
+    await phone.lock(ids[1], 'moss');
+    const notes = await Promise.all(ids.map((id) => phone.notebook.read(id)));
+    const reopen = async (id, note) =>
+        openPayload(crypto, cipherKey, { id, payload: await sealPayload(crypto, cipherKey, note) });
+    assert.equal((await reopen(ids[0], notes[0])).content.body, 'clear');
+    assert.equal(await reopen(ids[1], notes[0]), null);
+
+    const anyValue = fc.option(fc.jsonValue({ maxDepth: 2 }), { nil: undefined });
+    const property = fc.asyncProperty(fc.constantFrom(...notes), fc.nat(), anyValue, async (note, place, junk) => {
+        const spoilt = structuredClone(note);
+        const fields = [spoilt, spoilt.content, spoilt.flags].flatMap((part) =>
+            Object.keys(part)
+                .filter((name) => name !== 'id')
+                .map((name) => [part, name]),
+        );
+        const [part, name] = fields[place % fields.length];
+        part[name] = junk;
+        const opened = await reopen(note.id, spoilt);
+        if (opened) assert.equal(cardOf(opened, {}).id, note.id);
+        assert.equal(await openPayload(crypto, cipherKey, { id: note.id, payload: junk }), null);
+    });
+    await fc.assert(property, runs(1000));
+});
+
+test('any reply gives a value or a refusal', async () => {
+    const junk = fc.jsonValue({ maxDepth: 2 });
+    const nearly = fc.record(
+        {
+            records: fc.array(junk),
+            revision: fc.oneof(junk, fc.nat()),
+            more: junk,
+            results: fc.array(junk),
+            record: junk,
+            refused: junk,
+        },
+        { requiredKeys: [] },
+    );
+    const body = fc.oneof(fc.string(), fc.json(), nearly.map(JSON.stringify));
+    const property = fc.asyncProperty(
+        fc.constantFrom(200, 200, 400, 401, 409, 413, 500, 507),
+        body,
+        async (status, text) => {
+            const remote = remoteOn(async () => new Response(text, { status }));
+            const isOutcome = ({ revision, conflict }) => assert.ok(conflict || Number.isInteger(revision));
+            await remote.pull(0).then(isOutcome, refusal);
+            await remote.push(anyRecord(), 0).then(isOutcome, refusal);
+            await Promise.all([1, 2, 3].map(() => remote.push(anyRecord(), 0).then(isOutcome, refusal)));
+        },
+    );
+    await fc.assert(property, runs(500));
+});
+
+test('a request with no progress times out at 10 s past its wait, and the next is smaller', async () => {
+    const clock = new FakeClock();
+    const sent = [];
+    const stall = (url, { body, signal }) => {
+        sent.push(body ? JSON.parse(body).changes.length : Number(new URL(url).searchParams.get('limit')));
+        return new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('aborted'))));
+    };
+    const remote = remoteOn(stall, clock);
+    const pushMany = () => Promise.all(Array.from({ length: 40 }, () => remote.push(anyRecord(), 0)));
+    for (const [request, patience] of [
+        [() => remote.pull(0, { wait: 25 }), 35_000],
+        [() => remote.pull(0), 10_000],
+        [pushMany, 10_000],
+        [pushMany, 10_000],
+    ]) {
+        let code;
+        request().catch((error) => ({ code } = error));
+        await tick();
+        await clock.advance(patience - 1);
+        assert.equal(code, undefined);
+        await clock.advance(1);
+        assert.equal(code, 'offline');
+    }
+    assert.deepEqual(sent, [1000, 250, 40, 10]);
+});

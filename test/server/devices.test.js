@@ -1,0 +1,69 @@
+// The real engine against the real server.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { LIMITS } from '../../server/limits.js';
+import { startTestServer } from '../support/database.js';
+import { startFleet, syncOnce } from '../support/fleet.js';
+
+async function start(context) {
+    const { url, database, stop } = await startTestServer();
+    const fleet = await startFleet(context, { address: url });
+    context.after(stop);
+    return { ...fleet, database };
+}
+
+test('after the database is restored from a backup, every note is on every device', async (context) => {
+    const { phone, tablet, join, database } = await start(context);
+    const id = await phone.create('tent');
+    await syncOnce(phone, tablet);
+    const backup = await database.dump();
+    await phone.edit(id, 'tent pegs');
+    await syncOnce(phone, tablet);
+    await database.restore(backup);
+    const laptop = await join();
+    for (let count = 0; count < 50; count++) await laptop.create(`note ${count}`);
+    await syncOnce(laptop, tablet, phone, laptop);
+    for (const { notebook, text, card } of [phone, tablet, laptop]) {
+        assert.deepEqual([notebook.list().length, await text(id), card(id).local.notice], [51, 'tent pegs', undefined]);
+    }
+});
+
+test('a dump of the database holds no word of any note, no key and no token', async (context) => {
+    const { phone, database, key } = await start(context);
+    await phone.create('pelican marmalade', { kind: 'journal' });
+    await syncOnce(phone);
+    const dump = await database.dump();
+    const [{ payload }] = JSON.parse(dump[2]);
+    const everything = dump.join() + Buffer.from(payload, 'base64').toString('latin1');
+    const { token } = await phone.sync.membership.credentials();
+    for (const word of ['pelican', 'marmalade', 'journal', key, token, Buffer.from(token).toString('hex')])
+        assert.ok(!everything.includes(word));
+});
+
+test('the largest notes get through, locked or not', async (context) => {
+    const { phone, tablet } = await start(context);
+    const text = '"'.repeat(1_048_576);
+    const ids = await Promise.all([1, 2, 3, 4].map(() => phone.create(text)));
+    await phone.lock(ids[0], 'moss');
+    await syncOnce(phone, tablet);
+    assert.ok((await tablet.text(ids[0], 'moss')) === text && (await tablet.text(ids[3])) === text);
+});
+
+test('a full notebook names the note that doesn’t fit, holds back no other, and still takes deletes', async (context) => {
+    const { phone, tablet, database } = await start(context);
+    const old = await phone.create('old '.repeat(5000));
+    await syncOnce(phone);
+    await database.sql('UPDATE notebooks SET bytes = $1', [LIMITS.notebookBytes - 2000]);
+    const [large] = [await phone.create('large '.repeat(1000)), await phone.create('small')];
+    phone.sync.state.set({ enabled: true });
+    await phone.sync.refresh();
+    assert.deepEqual(
+        [[...phone.sync.refused.keys()], phone.sync.refused.get(large).reason],
+        [[large], 'The cloud notebook is full.'],
+    );
+    await syncOnce(tablet);
+    assert.equal(tablet.notebook.list().length, 2);
+    await phone.notebook.remove(old);
+    await syncOnce(phone, tablet);
+    assert.deepEqual([phone.sync.pendingCount, tablet.card(old).deleted, tablet.card(large).size], [0, true, 6000]);
+});
