@@ -82,6 +82,7 @@ export class Desk extends Observable {
     #add(stored, text, lock) {
         const note = new OpenNote(this.#services, stored, text, lock);
         this.#notes.set(note.id, note);
+        this.#services.store.prepareWrite(note.id);
         let failing = false;
         note.subscribe((event) => {
             if (event === 'finished' && this.get(note.id) === note) this.#notes.delete(note.id);

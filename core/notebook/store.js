@@ -13,6 +13,7 @@ import {
     unpackLine,
 } from './layout.js';
 import { openShelves } from './open_shelves.js';
+import { PackCache } from './pack_cache.js';
 import { PACKED, Shelf } from './shelf.js';
 
 const RETRY_MS = 2000;
@@ -64,7 +65,7 @@ export class Store extends Observable {
 
     constructor(storage, clock, values, { shelves, leftovers }) {
         super();
-        this.#storage = storage;
+        this.#storage = new PackCache(storage);
         this.#clock = clock;
         this.#values = values;
         this.#shelves = shelves;
@@ -75,8 +76,6 @@ export class Store extends Observable {
                 this.#homes.set(id, shelf);
             }
         }
-        // Starting the next shelf now makes the next new note a single write.
-        if (this.#shelfWithRoom().generation === null) this.#dirty.add(this.#shelfWithRoom());
         this.flush();
     }
 
@@ -97,6 +96,17 @@ export class Store extends Observable {
 
     partNames(id) {
         return this.#homes.get(id)?.partNames(id) ?? [];
+    }
+
+    /** Does the preparatory I/O for note `id` now, so that a save as the app is suspended is a single write. */
+    prepareWrite(id) {
+        const shelf = this.#homes.get(id) ?? this.#shelfWithRoom();
+        if (shelf.generation === null) {
+            this.#dirty.add(shelf);
+            this.flush();
+        }
+        // If this read fails, the save reads the packs itself and reports the error.
+        this.#enqueue('storage', () => this.#storage.loadShelf(shelf)).catch(() => {});
     }
 
     /** Changes a card and its named parts together. A part given as null is deleted. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { snippetText } from '../../../core/kinds/snippet.js';
 import { CAP_BYTES, measure } from '../../../core/text/measure.js';
 import { LINE_TOOLS } from '../../../core/text/tools.js';
@@ -206,22 +206,26 @@ test('a duplicate is titled "copy" until its first line is edited', async () => 
     assert.equal(phone.card(id).title, 'Plan B');
 });
 
-for (const [fault, fail, mend] of [
+for (const [operation, faultOn, faultOff] of [
     ['write', { stepsLeft: 0 }, { stepsLeft: Infinity }],
     ['read', { failsReads: true }, { failsReads: false }],
 ]) {
-    test(`a save that meets a failed ${fault} says so, keeps the text and retries after the editor is left`, async () => {
-        const phone = await startDevice();
-        const note = await phone.open(await phone.create('old'));
-        await phone.create('another');
-        Object.assign(phone.storage, fail);
+    test(`a save is retried after a failed ${operation}, even once the editor is closed`, async () => {
+        const firstLaunch = await startDevice();
+        const id = await firstLaunch.create('old');
+        const phone = await firstLaunch.restart();
+        // This leaves the note in memory, so it opens under the fault while its pack stays uncached.
+        await phone.notebook.setFlags(id, { pinned: true });
+        await phone.store.flush();
+        Object.assign(phone.storage, faultOn);
+        const note = await phone.open(id);
         put(note, ' and new');
         await note.close();
         await phone.clock.advance(10_000);
         assert.ok(phone.store.failing || phone.desk.failing);
-        Object.assign(phone.storage, mend);
+        Object.assign(phone.storage, faultOff);
         await phone.clock.advance(3000);
         assert.ok(!phone.store.failing && !phone.desk.failing);
-        assert.equal(await (await phone.restart()).text(note.id), 'old and new');
+        assert.equal(await (await phone.restart()).text(id), 'old and new');
     });
 }

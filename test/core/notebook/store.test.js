@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Refusal } from '../../../core/refusal.js';
 import { atEveryWrite } from '../../support/crashes.js';
 import { startDevice } from '../../support/device.js';
@@ -86,6 +86,22 @@ test('a launch reads no bodies', async () => {
         relaunched.storage.keysRead.filter((key) => /^(notes|past|part):/.test(key)),
         [],
     );
+});
+
+test('saving an open note reads nothing from storage', async () => {
+    const { phone, ids } = await withThreeNotes();
+    await phone.edit(ids[0], 'one, with history');
+    const relaunched = await phone.restart();
+    const note = await relaunched.open(ids[0]);
+    await relaunched.store.flush();
+    relaunched.storage.keysRead = [];
+    for (const text of ['first save', 'second save']) {
+        note.type(text, text.length);
+        await note.save();
+        await relaunched.store.flush();
+    }
+    assert.ok(relaunched.storage.holds('second save'));
+    assert.deepEqual(relaunched.storage.keysRead, []);
 });
 
 test('a damaged note is reported and left as it is, while its neighbours open and save', async () => {
