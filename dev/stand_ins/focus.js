@@ -20,3 +20,9 @@ window.addEventListener(
     ({ key, isComposing }) => key === 'Escape' && !isComposing && backHandlers.at(-1)?.(),
     true,
 );
+
+// Native TextInput reports every selection change. React DOM ignores a `selectionchange` event that targets a
+// textarea, so the event is dispatched again on `document`.
+document.addEventListener('selectionchange', ({ target }) => {
+    if (target !== document) document.dispatchEvent(new Event('selectionchange'));
+});

@@ -39,7 +39,7 @@ export async function tour(app, { dark, fontSize = 16, serverUrl }, look) {
     await visit('checklist', open('Groceries'), 'Edit lemons');
     await visit('list-tools', 'Tools');
     await visit('editor', 'Cancel', 'Back', open('pasted from'), 'Tools', 'Trim spaces');
-    await visit('menu', 'More');
+    await visit('menu', 'Copy all', 'Share', 'Duplicate', 'More');
     await visit(
         'find',
         () => app.control('menuitem', 'Find').click(),
@@ -58,6 +58,7 @@ export async function tour(app, { dark, fontSize = 16, serverUrl }, look) {
         () => app.sees('Incorrect password'),
     );
     await visit('settings', 'Cancel', 'Settings');
+    await visit('backup', 'Export backup', () => app.words('About').scrollIntoViewIfNeeded());
     await visit(
         'sync-setup',
         () => app.toggle('Cloud sync'),
@@ -65,5 +66,4 @@ export async function tour(app, { dark, fontSize = 16, serverUrl }, look) {
     );
     await visit('sync-key', 'Start syncing', () => app.button('Done').waitFor());
     await visit('syncing', 'Done', () => app.sees('Synced'));
-    await visit('backup', 'Export backup', () => app.words('About').scrollIntoViewIfNeeded());
 }

@@ -1,0 +1,153 @@
+// A model-based test: each action drives the app and updates `model`, the expected state.
+// `model.notes` holds `{ title, text, kind, pinned, locked }`, and `model.openNote` is the note in the editor, or null.
+import { LINE_TOOLS } from '../../core/text/tools.js';
+import { seeded } from '../support/random.js';
+import { expect, test } from './fixtures.js';
+
+const ACTION_COUNT = Number(process.env.ACTIONS ?? 100);
+const ACTIONS_PER_SEED = 100;
+const PASSWORD = 'moss';
+const PASTES = [
+    { input: 'a\u200Bb\r\nc', expected: 'ab\nc' },
+    { input: '  👋🏽 “hi”  ', expected: '  👋🏽 “hi”  ' },
+    { input: '\n- [ ] تفاح\n- [x] 林檎', expected: '\n- [ ] تفاح\n- [x] 林檎' },
+];
+
+async function showTextView({ app, model }) {
+    if (model.openNote.kind === 'List') await app.tab('Text');
+}
+
+async function expectModelText({ app, model }) {
+    await showTextView({ app, model });
+    await app.reads(model.openNote.text);
+}
+
+async function undoIfChanged({ app, model }) {
+    await expect(app.page.getByRole('alert')).toBeVisible();
+    await showTextView({ app, model });
+    if ((await app.editor.inputValue()) !== model.openNote.text) await app.press('Undo');
+}
+
+async function openNote({ app, model }, note) {
+    await app.field('Search notes').fill(note.title);
+    await app.row(note.title).click();
+    if (note.locked) await app.unlock(PASSWORD);
+    model.openNote = note;
+}
+
+async function closeNote({ app, model }) {
+    await app.press('Back');
+    model.openNote = null;
+}
+
+async function createNote({ app, model }) {
+    const title = `note ${model.notes.length}.`;
+    model.openNote = { title, text: `${title}\n` };
+    model.notes.push(model.openNote);
+    await app.start(model.openNote.text);
+}
+
+const openRandomNote = ({ app, model, random }) => openNote({ app, model }, random.pick(model.notes));
+
+const restartApp = ({ app }) => app.page.reload();
+
+async function visitTile({ app, random }) {
+    await app.tab(random.pick(['Drafts', 'Lists', 'Snippets', 'Journal']));
+    await app.tab('All');
+}
+
+async function typeWord({ app, model, random }) {
+    const word = ` w${random.below(1000)}`;
+    await app.select(model.openNote.text.length);
+    await app.page.keyboard.type(word);
+    model.openNote.text += word;
+}
+
+async function pasteText({ app, model, random }) {
+    const { input, expected } = random.pick(PASTES);
+    await app.select(model.openNote.text.length);
+    await app.paste(input);
+    model.openNote.text += expected;
+}
+
+async function runToolAndUndo({ app, model, random }) {
+    await app.press('Tools', random.pick(LINE_TOOLS).title);
+    await undoIfChanged({ app, model });
+}
+
+async function replaceAllAndUndo({ app, model }) {
+    await app.choose('More', 'Find');
+    await app.field('Find text').fill('O');
+    await app.press('Replace all', 'Close find');
+    await undoIfChanged({ app, model });
+}
+
+async function changeKind({ app, model, random }) {
+    model.openNote.kind = random.pick(['Draft', 'List', 'Snippet', 'Journal entry']);
+    await app.choose('Kind', model.openNote.kind);
+}
+
+async function togglePin({ app, model }) {
+    await app.choose('More', model.openNote.pinned ? 'Unpin' : 'Pin');
+    model.openNote.pinned = !model.openNote.pinned;
+}
+
+const visitHistory = ({ app }) => app.press('History', 'Back');
+
+async function backgroundAndResume({ app }) {
+    await app.setInFront(false);
+    await app.setInFront(true);
+}
+
+async function toggleLock({ app, model }) {
+    if (model.openNote.locked) {
+        await app.choose('More', 'Remove lock');
+        await app.field('Current password').fill(PASSWORD);
+        await app.press('Remove lock');
+    } else {
+        await app.choose('More', 'Lock');
+        await app.setPassword(PASSWORD, { showTitle: true });
+    }
+    model.openNote.locked = !model.openNote.locked;
+}
+
+// An action listed more than once is chosen more often.
+const HOME_ACTIONS = [createNote, openRandomNote, openRandomNote, restartApp, visitTile];
+const EDITOR_ACTIONS = [
+    closeNote,
+    closeNote,
+    typeWord,
+    typeWord,
+    typeWord,
+    pasteText,
+    runToolAndUndo,
+    replaceAllAndUndo,
+    changeKind,
+    togglePin,
+    visitHistory,
+    backgroundAndResume,
+    toggleLock,
+];
+
+for (let seed = 0; seed < ACTION_COUNT / ACTIONS_PER_SEED; seed++) {
+    test(`random actions lose no text, seed ${seed}`, async ({ app }) => {
+        test.slow();
+        const model = { notes: [], openNote: null };
+        const context = { app, model, random: seeded(seed) };
+
+        await createNote(context);
+        for (let step = 0; step < ACTIONS_PER_SEED; step++) {
+            const runAction = context.random.pick(model.openNote ? EDITOR_ACTIONS : HOME_ACTIONS);
+            await runAction(context);
+            if (model.openNote) await expectModelText(context);
+        }
+
+        if (model.openNote) await closeNote(context);
+        await restartApp(context);
+        for (const note of model.notes) {
+            await openNote(context, note);
+            await expectModelText(context);
+            await closeNote(context);
+        }
+    });
+}
