@@ -1,0 +1,102 @@
+import { Platform } from 'react-native';
+import { speech } from '../../device/speech.js';
+import { describePlatform, isAndroid } from './platform.js';
+
+const { events, ExpoSpeechRecognitionModule: recogniser } = jest.requireMock('expo-speech-recognition');
+const versionSpy = jest.spyOn(Platform, 'Version', 'get');
+const onResult = jest.fn();
+const onEnd = jest.fn();
+
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+
+async function startListening() {
+    const recognition = speech.listen({ onResult, onEnd });
+    await flushPromises();
+    return recognition;
+}
+
+function expectEndWithoutStart(problem) {
+    expect(onEnd.mock.calls).toEqual([[problem]]);
+    expect(recogniser.start).not.toHaveBeenCalled();
+}
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    events.removeAllListeners();
+    versionSpy.mockReturnValue(isAndroid ? 34 : '18.0');
+});
+
+test('recognition is required to run on the device', async () => {
+    await startListening();
+    expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ requiresOnDeviceRecognition: true }));
+});
+
+test('a partial result is forwarded to onResult', async () => {
+    await startListening();
+    events.emit('result', { isFinal: false, results: [{ transcript: 'hallo' }] });
+    expect(onResult).toHaveBeenCalledWith({ text: 'hallo', isFinal: false });
+});
+
+test('an empty result list is forwarded as empty text', async () => {
+    await startListening();
+    events.emit('result', { isFinal: true, results: [] });
+    expect(onResult).toHaveBeenCalledWith({ text: '', isFinal: true });
+});
+
+test('an audio error calls onEnd once, even if stop follows', async () => {
+    const recognition = await startListening();
+    events.emit('error', { error: 'audio-capture' });
+    events.emit('end');
+    recognition.stop();
+    expect(onEnd.mock.calls).toEqual([['interrupted']]);
+});
+
+test('stop removes every event listener', async () => {
+    const recognition = await startListening();
+    recognition.stop();
+    expect(events.eventNames()).toEqual([]);
+});
+
+test('recognition does not start without the microphone permission', async () => {
+    recogniser.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await startListening();
+    expectEndWithoutStart('denied');
+});
+
+test('recognition does not start without on-device support', async () => {
+    recogniser.supportsOnDeviceRecognition.mockReturnValueOnce(false);
+    await startListening();
+    expectEndWithoutStart('unavailable');
+});
+
+test('recognition does not start if aborted during the permission prompt', async () => {
+    speech.listen({ onResult, onEnd }).abort();
+    await flushPromises();
+    expectEndWithoutStart(null);
+});
+
+describePlatform('ios', () => {
+    test('lang is the device locale', async () => {
+        await startListening();
+        expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'de-AT' }));
+    });
+});
+
+describePlatform('android', () => {
+    test('lang is the installed locale of the device language', async () => {
+        await startListening();
+        expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'de-DE' }));
+    });
+
+    test('recognition does not start below API level 33', async () => {
+        versionSpy.mockReturnValue(32);
+        await startListening();
+        expectEndWithoutStart('unavailable');
+    });
+
+    test('recognition does not start without an installed language model', async () => {
+        recogniser.getSupportedLocales.mockResolvedValueOnce({ locales: ['de-DE'], installedLocales: [] });
+        await startListening();
+        expectEndWithoutStart('no-model');
+    });
+});
