@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LIMITS } from '../../server/limits.js';
 import { startTestServer } from '../support/database.js';
 import { clientOf, enrol, newChange, newSecret } from '../support/http_client.js';

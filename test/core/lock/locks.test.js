@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createDecipheriv, pbkdf2Sync } from 'node:crypto';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkNewPassword } from '../../../core/lock/lock.js';
 import { LINE_TOOLS } from '../../../core/text/tools.js';
 import { atEveryWrite } from '../../support/crashes.js';

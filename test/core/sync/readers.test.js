@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { cardOf } from '../../../core/notebook/card.js';
 import { Refusal } from '../../../core/refusal.js';
 import { readAddress } from '../../../core/sync/address.js';

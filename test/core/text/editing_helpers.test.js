@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applyChange, caretAt, findChange } from '../../../core/text/change.js';
 import { combine, compareLines, foldUnchanged } from '../../../core/text/compare.js';
 import { findMatches, replaceMatches, rowStarts } from '../../../core/text/find.js';

@@ -25,7 +25,7 @@ for (const example of JSON.parse(readFileSync('test/fixtures/text_cases.json', '
     test(`${example.tool}: ${example.name}`, () => assert.deepEqual(RULES[example.tool](example), example.expected));
 }
 
-const { EMOJI_TEST_FILE } = process.env;
+const EMOJI_TEST_FILE = process.env.EMOJI_TEST_FILE;
 test(
     'every Unicode emoji survives paste, and Remove emoji leaves only plain signs',
     { skip: !EMOJI_TEST_FILE && 'EMOJI_TEST_FILE is not set' },

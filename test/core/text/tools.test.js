@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LIST_ACTIONS } from '../../../core/kinds/checklist_tools.js';
 import { applyChange, caretAt } from '../../../core/text/change.js';
 import { indent, moveLinesDown, moveLinesUp, outdent } from '../../../core/text/line_keys.js';
