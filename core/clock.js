@@ -12,12 +12,14 @@ export const systemClock = {
 
 const SLICE_MS = 8;
 
-/** A long job awaits the returned function between steps, so that keystrokes and frames get their turn. */
+/** A long task awaits the returned function between steps, which yields to the event loop every SLICE_MS. */
 export function createPacer(clock) {
-    let since = clock.elapsed();
+    // The timer is set when a slice starts, so it is already due when the slice ends and adds no delay.
+    const startSlice = () => ({ startTime: clock.elapsed(), timer: new Promise((resolve) => clock.after(0, resolve)) });
+    let slice = startSlice();
     return async () => {
-        if (clock.elapsed() - since < SLICE_MS) return;
-        await new Promise((resolve) => clock.after(0, resolve));
-        since = clock.elapsed();
+        if (clock.elapsed() - slice.startTime < SLICE_MS) return;
+        await slice.timer;
+        slice = startSlice();
     };
 }

@@ -11,6 +11,8 @@ import { Entry } from './entry.js';
 import { parseJson } from './layout.js';
 import { isLocked, isNote, keysOf } from './note.js';
 
+const READ_BATCH_LIMITS = { count: 256, weight: 2_000_000, weigh: (card) => card.size ?? 0 };
+
 const sameFields = (a, b) => Object.keys({ ...a, ...b }).every((name) => a[name] === b[name]);
 
 /** All the notes. It emits `{ card, earlier, noteChanged }` for each one that changes. */
@@ -52,17 +54,15 @@ export class Notebook extends Observable {
         return this.#enqueue(id, () => this.#load(id));
     }
 
-    /** Reads many notes, a few at a time. `visit` gets each batch as `{ card, note }`, with no note where it is damaged. */
-    async readEach(cards, visit) {
+    /** Reads the notes of `cards` in batches. `visitBatch` gets `{ card, note }` items; a corrupt `note` is undefined. */
+    async readEach(cards, visitBatch) {
         const { store, clock } = this.#context;
-        const pause = createPacer(clock);
-        const ids = new Set(cards.map((card) => card.id));
-        // In the store's order, each pack is read once.
-        const inOrder = [...store.cards.values()].filter((card) => ids.has(card.id));
-        const read = async (card) => ({ card, note: this.#parse(card.id, await store.read(card.id, 'note')) });
-        for (const batch of inBatches(inOrder, { count: 256, weight: 2_000_000, weigh: (card) => card.size })) {
-            await visit(await Promise.all(batch.map(read)));
-            await pause();
+        const yieldIfDue = createPacer(clock);
+        const readNote = async (card) => ({ card, note: this.#parse(card.id, await store.read(card.id, 'note')) });
+        const currentCards = store.sortByShelf(cards.map(({ id }) => store.cards.get(id)));
+        for (const batch of inBatches(currentCards, READ_BATCH_LIMITS)) {
+            await visitBatch(await Promise.all(batch.map(readNote)));
+            await yieldIfDue();
         }
     }
 

@@ -98,6 +98,11 @@ export class Store extends Observable {
         return this.#homes.get(id)?.partNames(id) ?? [];
     }
 
+    /** Returns a copy of `cards` ordered by shelf, so that reading them in order reads each pack once. */
+    sortByShelf(cards) {
+        return [...cards].sort((a, b) => this.#homes.get(a.id).number - this.#homes.get(b.id).number);
+    }
+
     /** Does the preparatory I/O for note `id` now, so that a save as the app is suspended is a single write. */
     prepareWrite(id) {
         const shelf = this.#homes.get(id) ?? this.#shelfWithRoom();

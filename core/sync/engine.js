@@ -1,13 +1,12 @@
 import { createPacer } from '../clock.js';
 import { hasSeen, headOf } from '../notebook/ancestry.js';
 import { receive } from '../notebook/clash.js';
-import { inBatches } from '../queue.js';
+import { createQueue, inBatches } from '../queue.js';
 import { Refusal } from '../refusal.js';
 
 const SLICE = { count: 64, weight: 500_000 };
 const BATCH = { count: 256, weight: 1_500_000 };
-// While one batch travels, the next is being sealed.
-const BATCHES_AT_ONCE = 3;
+const MAX_CONCURRENT_BATCHES = 4;
 const MOST_FRUITLESS_ROUNDS = 5;
 const MOST_SKIPPED_STORED = 10_000;
 
@@ -22,6 +21,7 @@ export class Engine {
     #skipped;
     #ownRevisions = new Set();
     #pause;
+    #enqueue = createQueue();
 
     /** `refused` maps the id of each note that the server won't take to `{ pending, reason }`. */
     constructor({ notebook, store, clock, state, remote, codec, busyFor, refused, signal, appVersion, onProgress }) {
@@ -43,7 +43,7 @@ export class Engine {
             // The next page may fail while this one is being taken in; the loop meets that failure in its turn.
             if (next) next.catch(() => {});
             for (const records of inBatches(page.records, { ...SLICE, weigh: (record) => record.payload.length })) {
-                await Promise.all(records.map((record) => this.#take(record)));
+                await this.#applyRecords(records);
                 received += records.length;
                 onProgress({ received });
                 await this.#breathe();
@@ -70,7 +70,7 @@ export class Engine {
                     this.#context.onProgress({ sent, total: due.length });
                 }
             };
-            const workers = await Promise.allSettled(Array.from({ length: BATCHES_AT_ONCE }, work));
+            const workers = await Promise.allSettled(Array.from({ length: MAX_CONCURRENT_BATCHES }, work));
             const failed = workers.find(({ status }) => status === 'rejected');
             if (failed) throw failed.reason;
             fruitless = sent > 0 ? 0 : fruitless + 1;
@@ -111,26 +111,37 @@ export class Engine {
     async #takeWaiting() {
         for (const record of [...this.waiting.values()]) {
             if (this.#context.busyFor(record.id) > 0) continue;
-            await this.#take({ ...record });
+            await this.#applyRecords([{ ...record }]);
             if (this.waiting.get(record.id) === record) this.waiting.delete(record.id);
         }
         this.#storeState();
     }
 
-    async #take(record) {
-        const { notebook, codec, busyFor } = this.#context;
+    /** Decrypts all `records` before applying any, so that the store writes each shelf once, not once per record. */
+    async #applyRecords(records) {
+        const { notebook, codec } = this.#context;
+        const newRecords = records.filter(
+            ({ id, revision }) => revision > (notebook.cards.get(id)?.local.revision ?? 0),
+        );
+        const remoteNotes = await Promise.all(newRecords.map((record) => codec.open(record)));
+        await Promise.all(newRecords.map((record, index) => this.#applyRecord(record, remoteNotes[index])));
+    }
+
+    /** `remoteNote` is the decrypted payload of `record`, or null if it could not be read. */
+    async #applyRecord(record, remoteNote) {
         const { id, revision } = record;
-        if (revision <= notebook.cards.get(id)?.local.revision) return;
-        const cloud = await codec.open(record);
-        if (!cloud) return void this.#skipped.add(id);
+        if (!remoteNote) {
+            this.#skipped.add(id);
+            return;
+        }
         this.#skipped.delete(id);
         await this.#update(id, async (entry) => {
             if (revision <= entry.local.revision) return;
-            if (entry.note && busyFor(id) > 0 && !hasSeen(entry.note, headOf(cloud))) {
-                if (!(this.waiting.get(id)?.revision > revision)) this.waiting.set(id, record);
+            if (entry.note && this.#context.busyFor(id) > 0 && !hasSeen(entry.note, headOf(remoteNote))) {
+                if (revision >= (this.waiting.get(id)?.revision ?? 0)) this.waiting.set(id, record);
                 return;
             }
-            await receive(entry, cloud);
+            await receive(entry, remoteNote);
             entry.local.revision = revision;
         }).catch((error) => {
             if (error.code !== 'damaged') throw error;
@@ -138,57 +149,69 @@ export class Engine {
         });
     }
 
-    /** Returns how many of the notes the cloud accepted. */
-    async #pushBatch(cards) {
-        const { notebook, store, codec, refused } = this.#context;
-        const outgoing = [];
+    /** Returns `{ note, local, payload }` for each of `cards`. A corrupt note is added to `refused` instead. */
+    async #encryptBatch(cards) {
+        const { notebook, codec, refused } = this.#context;
+        const changes = [];
+        async function encryptNote({ card: { id, local }, note }) {
+            if (note) changes.push({ note, local, payload: await codec.seal(note) });
+            else refused.set(id, { pending: local.pending, reason: 'It is damaged on this device.' });
+        }
         await notebook.readEach(cards, async (batch) => {
             for (const slice of inBatches(batch, { ...SLICE, weigh: ({ card }) => weighCard(card) })) {
-                const seal = async ({ card: { id, local }, note }) => {
-                    if (note) outgoing.push({ note, local, payload: await codec.seal(note) });
-                    else refused.set(id, { pending: local.pending, reason: 'It is damaged on this device.' });
-                };
-                await Promise.all(slice.map(seal));
+                await Promise.all(slice.map(encryptNote));
                 await this.#breathe();
             }
         });
-        // A merged record claims to include the text that lost, so that text must be safely stored first.
-        if (outgoing.some(({ local }) => local.held) && !(await store.flush())) {
+        return changes;
+    }
+
+    /** Returns the number of `cards` whose notes the server accepted. */
+    async #pushBatch(cards) {
+        // Batches are encrypted one at a time, so that each request overlaps the next batch's encryption.
+        const changes = await this.#enqueue('encrypt', () => this.#encryptBatch(cards));
+        // A merged record's version vector includes the losing text, so that text must be persisted first.
+        if (changes.some(({ local }) => local.held) && !(await this.#context.store.flush())) {
             throw new Refusal('unavailable', 'Notes could not be saved on this device.');
         }
-        const accepted = await Promise.all(outgoing.map((each) => this.#pushOne(each)));
+        const accepted = await Promise.all(changes.map((change) => this.#pushChange(change)));
         this.#storeState();
         return accepted.filter(Boolean).length;
     }
 
-    async #pushOne({ note, local, payload }) {
-        const { remote, refused } = this.#context;
+    /** Returns whether the server accepted the change. */
+    async #pushChange({ note, local, payload }) {
+        const { notebook, remote, refused } = this.#context;
         const { id } = note;
-        let outcome;
+        let result;
         try {
-            outcome = await remote.push({ id, deleted: note.content.deleted ?? false, payload }, local.revision ?? 0);
+            result = await remote.push({ id, deleted: note.content.deleted ?? false, payload }, local.revision ?? 0);
         } catch (error) {
             if (error.code !== 'refused' && error.code !== 'full') throw error;
             refused.set(id, { pending: local.pending, reason: error.message });
             return false;
         }
-        // A delete may have made room for the notes that a full notebook turned away.
+        // A delete may have freed quota, so the notes rejected as over quota are retried.
         if (note.content.deleted) refused.clear();
         refused.delete(id);
-        if (!outcome.conflict) {
-            await this.#update(id, (entry) => acknowledge(entry, local, outcome.revision), { withNote: false });
-            if (this.#context.notebook.cards.get(id).local.pending)
-                await this.#update(id, (entry) => rebase(entry, note, outcome.revision));
+        if (!result.conflict) {
+            await this.#update(id, (entry) => acknowledge(entry, local, result.revision), { withNote: false });
+            if (notebook.cards.get(id).local.pending) {
+                await this.#update(id, (entry) => rebase(entry, note, result.revision));
+            }
+            this.#ownRevisions.add(result.revision);
             return true;
         }
-        if (!(outcome.record?.revision > local.revision)) {
-            // The cloud doesn't have what this device last matched, so only the vectors can tell what follows what.
-            const forget = (entry) =>
-                entry.local.revision === local.revision &&
+        const isRecordNewer = result.record?.revision > local.revision;
+        if (!isRecordNewer) {
+            // The server no longer has `local.revision`, so only the version vectors can order the two notes.
+            const resetRevision = (entry) => {
+                if (entry.local.revision !== local.revision) return;
                 Object.assign(entry.local, { revision: undefined, unsent: true });
-            await this.#update(id, forget, { withNote: false });
+            };
+            await this.#update(id, resetRevision, { withNote: false });
         }
-        if (outcome.record) await this.#take(outcome.record);
+        if (result.record) await this.#applyRecords([result.record]);
         return false;
     }
 }

@@ -20,19 +20,22 @@ export function removeBlankLines(text) {
     return reworkLines(text, (lines) => lines.filter((line) => !isBlank(line)));
 }
 
-/** `before` and `after` are the characters beside the text: an edge in mid-line is no line's edge. */
+// Each alternative continues a match that has consumed one space or tab, so the text is scanned once.
+const LEADING_RUN = String.raw`(?<=\n.)[ \t]*`;
+// The lookbehind keeps this linear: a run is tried only from its first character.
+const TRAILING_RUN = String.raw`(?<![ \t].)[ \t]*(?=\n)`;
+const REPEATED_SPACES = String.raw`(?<= {2}) *`;
+const EXCESS_WHITESPACE = new RegExp(String.raw`[ \t](?:${LEADING_RUN}|${TRAILING_RUN}|${REPEATED_SPACES})`, 'g');
+
+/** `before` and `after` are the characters adjacent to `text`. A boundary in the middle of a line is not trimmed. */
 export function trimSpaces(text, { before = '', after = '' } = {}) {
     if (after && text.endsWith('\n')) return `${trimSpaces(text.slice(0, -1), { before })}\n`;
-    const opening = before === '' || before === '\n' ? '\n' : '';
-    const closing = after === '' || after === '\n' ? '\n' : '';
-    const trimmed = (opening + text + closing)
-        .replace(/ {2,}/g, ' ')
-        .replace(/\n[ \t]+/g, '\n')
-        // The lookbehind keeps this linear: a run is tried once, from its start.
-        .replace(/[ \t](?<![ \t]{2})[ \t]*\n/g, '\n');
+    const prefix = before === '' || before === '\n' ? '\n' : '';
+    const suffix = after === '' || after === '\n' ? '\n' : '';
+    const trimmed = (prefix + text + suffix).replace(EXCESS_WHITESPACE, '');
     let end = trimmed.length;
-    while (closing && trimmed[end - 1] === '\n') end--;
-    return trimmed.slice(opening.length, end);
+    while (suffix && trimmed[end - 1] === '\n') end--;
+    return trimmed.slice(prefix.length, end);
 }
 
 const LIST_ITEM = /^\s*(?:[-*+•◦▪‣–]\s|\d{1,9}[.)]\s|[-*+]?\[[ xX]?\]|[•・])/;

@@ -184,3 +184,31 @@ test('a conflict with no record is pushed again on base 0', async (context) => {
     await syncOnce(phone, tablet);
     assert.equal(await tablet.text(id), 'plan');
 });
+
+test('the cursor advances past a device’s own contiguous revisions', async (context) => {
+    const { phone } = await startFleet(context);
+    await phone.create('first');
+    await phone.create('second');
+    // In the background no long poll follows the push, so only the acknowledgements can move the cursor.
+    phone.sync.setInFront(false);
+    await syncOnce(phone);
+    assert.equal(phone.sync.state.value.cursor, 2);
+});
+
+test('the cursor does not skip a revision that another device wrote during a push', async (context) => {
+    const { phone, tablet, cloud } = await startFleet(context);
+    await phone.create('from the phone');
+    const tabletNoteId = await tablet.create('from the tablet');
+    let hasTabletPushed = false;
+    cloud.around = async (sendRequest, requestKind) => {
+        if (requestKind === 'push' && !hasTabletPushed) {
+            hasTabletPushed = true;
+            await syncOnce(tablet);
+        }
+        return sendRequest();
+    };
+    phone.sync.setInFront(false);
+    await syncOnce(phone);
+    await syncOnce(phone);
+    assert.equal(await phone.text(tabletNoteId), 'from the tablet');
+});
