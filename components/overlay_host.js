@@ -28,6 +28,7 @@ export default function OverlayHost({ children }) {
                     setToast(null);
                     setLayers((all) => [...all, layer]);
                 }),
+            dismissNotice: () => setToast(null),
             dismissAll: () => closeWhere(() => true),
             async attempt(task, failure) {
                 try {

@@ -9,6 +9,7 @@ import Menu from './stand_ins/menu.js';
 import { createBiometrics, secrets } from './stand_ins/secrets.js';
 import { createSpeech } from './stand_ins/speech.js';
 import { storage } from './stand_ins/storage.js';
+import './stand_ins/text_direction.js';
 
 const switches = new URLSearchParams(location.search);
 

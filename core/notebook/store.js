@@ -100,7 +100,10 @@ export class Store extends Observable {
 
     /** Returns a copy of `cards` ordered by shelf, so that reading them in order reads each pack once. */
     sortByShelf(cards) {
-        return [...cards].sort((a, b) => this.#homes.get(a.id).number - this.#homes.get(b.id).number);
+        return cards
+            .map((card) => ({ card, shelfNumber: this.#homes.get(card.id).number }))
+            .sort((a, b) => a.shelfNumber - b.shelfNumber)
+            .map(({ card }) => card);
     }
 
     /** Does the preparatory I/O for note `id` now, so that a save as the app is suspended is a single write. */

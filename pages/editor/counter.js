@@ -1,17 +1,32 @@
+import { startTransition, useEffect, useState } from 'react';
 import { Text } from 'react-native';
 import { themed } from '../../contexts/palette_context.js';
-import { useObserved } from '../../contexts/services_context.js';
 import { plural } from '../../core/text/plural.js';
 import { GUTTER, TYPE } from '../../palette.js';
 
+function getCounts({ working, kind }) {
+    const { selectionCounts, counts } = working;
+    return { ...(selectionCounts ?? counts), isSelection: selectionCounts !== null, showWords: kind.countsWords };
+}
+
+function formatCounts({ characters, lines, words, isSelection, showWords }) {
+    const size = `${plural(characters, 'character')} · ${plural(lines, 'line')}`;
+    if (isSelection) return `${size} selected`;
+    return showWords ? `${size} · ${plural(words, 'word')}` : size;
+}
+
 export default function Counter({ note }) {
     const styles = useStyles();
-    const counts = useObserved(note, ({ working }) => working.selectionCounts ?? working.counts);
-    const countsWords = useObserved(note, ({ kind }) => kind.countsWords);
-    const isSelection = counts !== note.working.counts;
-    const figures = `${plural(counts.characters, 'character')} · ${plural(counts.lines, 'line')}`;
-    const words = countsWords ? ` · ${plural(counts.words, 'word')}` : '';
-    return <Text style={styles.counter}>{isSelection ? `${figures} selected` : figures + words}</Text>;
+    const [counts, setCounts] = useState(() => getCounts(note));
+
+    useEffect(() => {
+        // The transition keeps this render out of the frame that shows the keystroke.
+        const updateCounts = () => startTransition(() => setCounts(getCounts(note)));
+        updateCounts();
+        return note.subscribe(updateCounts);
+    }, [note]);
+
+    return <Text style={styles.counter}>{formatCounts(counts)}</Text>;
 }
 
 const useStyles = themed((palette) => ({

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import IconButton from '../../components/icon_button.js';
-import { useOverlays } from '../../contexts/overlay_context.js';
+import { useEditRunner } from '../../components/long_text.js';
 import { themed } from '../../contexts/palette_context.js';
 import { indent, moveLinesDown, moveLinesUp, outdent } from '../../core/text/line_keys.js';
 
@@ -15,17 +15,23 @@ const keepFocusInField = (event) => event.preventDefault();
 
 export default function KeyRow({ note, onHide }) {
     const styles = useStyles();
-    const { attempt } = useOverlays();
+    const runEdit = useEditRunner(note);
 
-    function press(plan) {
-        const { change, selection } = plan(note.text, note.selection) ?? {};
-        attempt(() => note.edit(change, { selection }));
+    function applyKey(planEdit) {
+        const { change, selection } = planEdit(note.text, note.selection) ?? {};
+        note.edit(change, { selection });
     }
 
     return (
         <View style={styles.row} onMouseDown={keepFocusInField}>
             {KEYS.map(({ label, icon, plan }) => (
-                <IconButton key={label} icon={icon} label={label} style={styles.key} onPress={() => press(plan)} />
+                <IconButton
+                    key={label}
+                    icon={icon}
+                    label={label}
+                    style={styles.key}
+                    onPress={() => runEdit(() => applyKey(plan))}
+                />
             ))}
             <IconButton icon="keyboard-close-outline" label="Hide keyboard" style={styles.key} onPress={onHide} />
         </View>

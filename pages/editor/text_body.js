@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { ActivityIndicator, Keyboard, Platform, StyleSheet } from 'react-native';
+import { useIsFieldReady } from '../../components/long_text.js';
 import KeyRow from './key_row.js';
 import NoteField from './note_field.js';
 import SelectableText from './selectable_text.js';
@@ -7,6 +8,7 @@ import SelectableText from './selectable_text.js';
 /** A note as text, with the key row while the keyboard is up. */
 export default function TextBody({ note, readOnly, fieldProps }) {
     const field = useRef(null);
+    const isFieldReady = useIsFieldReady(note);
     const [isTyping, setTyping] = useState(false);
 
     // Android's back button hides the keyboard but leaves the field focused.
@@ -23,6 +25,7 @@ export default function TextBody({ note, readOnly, fieldProps }) {
         setTyping(false);
     }
 
+    if (!isFieldReady) return <ActivityIndicator aria-label="Opening note" style={styles.spinner} />;
     // Android can't select in a field that isn't editable, and iOS copies selectable Text as rich text.
     if (readOnly && Platform.OS === 'android') return <SelectableText note={note} />;
     return (
@@ -32,3 +35,7 @@ export default function TextBody({ note, readOnly, fieldProps }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    spinner: { flex: 1 },
+});

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import Icon from '../../components/icon.js';
 import Label from '../../components/label.js';
+import { useEditRunner } from '../../components/long_text.js';
 import Touchable from '../../components/touchable.js';
 import { useCopy } from '../../components/use_copy.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
@@ -16,6 +17,7 @@ export default function Toolbar({ note, actions, readOnly }) {
     const { shareText } = useServices();
     const { present, notify, attempt } = useOverlays();
     const copy = useCopy();
+    const runEdit = useEditRunner(note);
 
     async function share() {
         if (note.text === '') return notify('Nothing to share');
@@ -29,9 +31,15 @@ export default function Toolbar({ note, actions, readOnly }) {
             scope: describeScope(text, selection),
             groups: [kind.actions, kind.lineTools(text, selection)],
         });
-        // A field may drop its selection when the keyboard goes.
-        if (note.text === text) note.select(selection);
-        if (tool) notify(note.runTool(tool));
+        // The text field may clear its selection when the keyboard is dismissed.
+        function restoreSelection() {
+            if (note.text === text) note.select(selection);
+        }
+        if (!tool) return restoreSelection();
+        await runEdit(() => {
+            restoreSelection();
+            notify(note.runTool(tool));
+        });
     }
 
     const cells = [

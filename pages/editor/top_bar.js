@@ -3,6 +3,7 @@ import DictationSheet from '../../components/dictation_sheet.js';
 import Icon from '../../components/icon.js';
 import IconButton from '../../components/icon_button.js';
 import Label from '../../components/label.js';
+import { useEditRunner } from '../../components/long_text.js';
 import PageHeader from '../../components/page_header.js';
 import Touchable from '../../components/touchable.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
@@ -13,7 +14,8 @@ import { KIND_VIEWS } from '../kind_views.js';
 export default function TopBar({ note, actions, readOnly, onFind }) {
     const services = useServices();
     const { Menu } = services;
-    const { present, attempt } = useOverlays();
+    const { present } = useOverlays();
+    const runEdit = useEditRunner(note);
     const { id } = note;
     const kind = useObserved(note, ({ flags }) => flags.kind);
     const pinned = useObserved(note, ({ flags }) => flags.pinned);
@@ -28,7 +30,7 @@ export default function TopBar({ note, actions, readOnly, onFind }) {
         run: () => each === kind || actions.setFlags(id, { kind: each }),
     }));
     const more = [
-        ...(readOnly ? [] : view.menu(note, services)).map(({ title, run }) => ({ title, run: () => attempt(run) })),
+        ...(readOnly ? [] : view.menu(note, services)).map(({ title, run }) => ({ title, run: () => runEdit(run) })),
         { title: 'Find', run: onFind },
         { title: pinned ? 'Unpin' : 'Pin', run: () => actions.setFlags(id, { pinned: !pinned }) },
         { title: 'Read-only', checked: readOnly, run: () => actions.setFlags(id, { readOnly: !readOnly }) },
@@ -57,8 +59,18 @@ export default function TopBar({ note, actions, readOnly, onFind }) {
                 disabled={readOnly}
                 onPress={() => present(DictationSheet, { onWords: (words) => note.dictate(words) })}
             />
-            <IconButton icon="undo" label="Undo" disabled={readOnly || !canUndo} onPress={() => note.undo()} />
-            <IconButton icon="redo" label="Redo" disabled={readOnly || !canRedo} onPress={() => note.redo()} />
+            <IconButton
+                icon="undo"
+                label="Undo"
+                disabled={readOnly || !canUndo}
+                onPress={() => runEdit(() => note.undo())}
+            />
+            <IconButton
+                icon="redo"
+                label="Redo"
+                disabled={readOnly || !canRedo}
+                onPress={() => runEdit(() => note.redo())}
+            />
             <Menu actions={more}>{(trigger) => <IconButton {...trigger} icon="dots-vertical" label="More" />}</Menu>
         </PageHeader>
     );

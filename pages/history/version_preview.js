@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/button.js';
 import ButtonRow from '../../components/button_row.js';
 import Label from '../../components/label.js';
+import { useEditRunner } from '../../components/long_text.js';
 import { describeMoment } from '../../components/moments.js';
 import PageHeader from '../../components/page_header.js';
 import Tabs from '../../components/tabs.js';
@@ -27,7 +28,8 @@ function summarise(changes) {
 export default function VersionPreview({ note, version, text, tab: firstTab, onBack }) {
     const navigation = useNavigation();
     const { clock } = useServices();
-    const { attempt, notify } = useOverlays();
+    const { notify } = useOverlays();
+    const runEdit = useEditRunner(note);
     const copy = useCopy();
     const [tab, setTab] = useState(firstTab);
     const now = useObserved(note, () => note.text);
@@ -52,7 +54,7 @@ export default function VersionPreview({ note, version, text, tab: firstTab, onB
             {changes ? <ChangedLines changes={changes} /> : <VersionText text={text} />}
             <ButtonRow style={styles.buttons}>
                 <Button title="Copy" look="quiet" onPress={() => copy(text)} />
-                <Button title="Restore" onPress={() => attempt(restore)} />
+                <Button title="Restore" onPress={() => runEdit(restore)} />
             </ButtonRow>
         </>
     );

@@ -1,8 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import List from '../../components/list.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
 import { GUTTER } from '../../palette.js';
+
+const FIRST_PAINT_ROW_COUNT = 30;
 
 const keyOf = (row) => row.id ?? row;
 const typeOf = (row) => typeof row;
@@ -13,6 +15,8 @@ export default function NoteList({ rows, topic, renderRow, header, empty, footer
     const isSyncOn = useObserved(sync.state, ({ value }) => value.enabled);
     const [refreshing, setRefreshing] = useState(false);
     const list = useRef(null);
+    // FlashList computes a layout for every item, so the first paint gets only one screenful.
+    const isFirstPaint = useDeferredValue(false, true);
     const renderItem = useCallback(({ item }) => renderRow(item), [renderRow]);
 
     useEffect(() => {
@@ -28,7 +32,7 @@ export default function NoteList({ rows, topic, renderRow, header, empty, footer
     return (
         <List
             ref={list}
-            data={rows}
+            data={isFirstPaint ? rows.slice(0, FIRST_PAINT_ROW_COUNT) : rows}
             renderItem={renderItem}
             keyExtractor={keyOf}
             getItemType={typeOf}

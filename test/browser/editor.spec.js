@@ -195,3 +195,41 @@ test('the font has no ligature for !=', async ({ app }) => {
         }, textRuns);
     expect(await renderRuns(['!='])).toBe(await renderRuns(['!', ' =']));
 });
+
+test.describe('a long note', () => {
+    const TEXT = `b\n${'a'.repeat(99).concat('\n').repeat(2500)}`;
+
+    /** Returns a function that resolves to whether an element matching `selector` has been in any frame so far. */
+    async function watchFrames(page, selector, expectedText = '') {
+        const state = await page.evaluateHandle(
+            ([query, text]) => {
+                const result = { wasShown: false };
+                function checkFrame() {
+                    result.wasShown ||= document.querySelector(query)?.textContent === text;
+                    requestAnimationFrame(checkFrame);
+                }
+                checkFrame();
+                return result;
+            },
+            [selector, expectedText],
+        );
+        return () => state.evaluate(({ wasShown }) => wasShown);
+    }
+
+    test.beforeEach(({ app }) => pasteIntoNewNote(app, TEXT));
+
+    test('shows a spinner while it opens', async ({ app, page }) => {
+        await app.press('Back');
+        const wasSpinnerShown = await watchFrames(page, '[aria-label="Opening note"]');
+        await app.rows.click();
+        await expectLargeText(app, TEXT);
+        expect(await wasSpinnerShown()).toBe(true);
+    });
+
+    test('shows a busy notice while a tool runs', async ({ app, page }) => {
+        const wasNoticeShown = await watchFrames(page, '[role=alert]', 'Working…');
+        await app.press('Tools', 'Sort A→Z');
+        await app.sees('Sorted 2,501 lines');
+        expect(await wasNoticeShown()).toBe(true);
+    });
+});
