@@ -37,7 +37,10 @@ export class Backup {
 
     /** Writes every live note and opens the share sheet. Returns `{ count, leftOut }`, the latter as titles. */
     async export(onProgress) {
-        const { notebook, files, clock } = this.#services;
+        const { notebook, desk, files, clock } = this.#services;
+        if (!(await desk.saveAll())) {
+            throw new Refusal('unsaved', 'Your last edit is still being saved. Try again in a moment.');
+        }
         const timesCleared = this.#timesCleared;
         const cards = notebook.list();
         const file = files.create(FILE_NAME);

@@ -4,19 +4,16 @@ import Announcement from '../../components/announcement.js';
 import ProgressBar from '../../components/progress_bar.js';
 import { useServices } from '../../contexts/services_context.js';
 import { useSubmission } from '../../contexts/use_submission.js';
-import { Refusal } from '../../core/refusal.js';
 import { formatNumber, plural } from '../../core/text/plural.js';
 import Group from './group.js';
 
 export default function BackupGroup() {
-    const { backup, desk } = useServices();
+    const { backup } = useServices();
     const { submit, busy, progress, failure } = useSubmission();
     const [result, setResult] = useState(null);
 
     async function exportBackup(onProgress) {
         setResult(null);
-        if (!(await desk.saveAll()))
-            throw new Refusal('unsaved', 'Your last edit is still being saved. Try again in a moment.');
         setResult(await backup.export(onProgress));
     }
 

@@ -73,7 +73,7 @@ export default function SyncGroup() {
                     )}
                     <ActionRow
                         icon="exit-to-app"
-                        title="Leave on this device"
+                        title="Leave this notebook"
                         disabled={busy}
                         onPress={confirmThen(LEAVE, () => sync.leave(), 'This device no longer syncs')}
                     />
