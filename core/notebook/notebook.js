@@ -54,11 +54,14 @@ export class Notebook extends Observable {
         return this.#enqueue(id, () => this.#load(id));
     }
 
-    /** Reads the notes of `cards` in batches. `visitBatch` gets `{ card, note }` items; a corrupt `note` is undefined. */
+    /** Reads `cards` in batches. `visitBatch` gets `{ card, json, note }` items; `note` is undefined if corrupt. */
     async readEach(cards, visitBatch) {
         const { store, clock } = this.#context;
         const yieldIfDue = createPacer(clock);
-        const readNote = async (card) => ({ card, note: this.#parse(card.id, await store.read(card.id, 'note')) });
+        const readNote = async (card) => {
+            const json = await store.read(card.id, 'note');
+            return { card, json, note: this.#parse(card.id, json) };
+        };
         const currentCards = store.sortByShelf(cards.map(({ id }) => store.cards.get(id)));
         for (const batch of inBatches(currentCards, READ_BATCH_LIMITS)) {
             await visitBatch(await Promise.all(batch.map(readNote)));

@@ -153,8 +153,8 @@ export class Engine {
     async #encryptBatch(cards) {
         const { notebook, codec, refused } = this.#context;
         const changes = [];
-        async function encryptNote({ card: { id, local }, note }) {
-            if (note) changes.push({ note, local, payload: await codec.seal(note) });
+        async function encryptNote({ card: { id, local }, json, note }) {
+            if (note) changes.push({ note, local, payload: await codec.encrypt(id, json) });
             else refused.set(id, { pending: local.pending, reason: 'It is damaged on this device.' });
         }
         await notebook.readEach(cards, async (batch) => {

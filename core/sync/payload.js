@@ -3,14 +3,14 @@ import { isNote } from '../notebook/note.js';
 
 const PAYLOAD_FORMAT = 1;
 
-/** Base64 of a fresh IV and the sealed note. The id is associated data, so a payload fits no other record. */
-export async function sealPayload(crypto, key, note) {
+/** Returns base64 of a random IV followed by the ciphertext. `id` is associated data, which binds it to one record. */
+export async function encryptPayload(crypto, key, id, noteJson) {
     const iv = crypto.randomBytes(IV_BYTES);
-    const json = JSON.stringify({ format: PAYLOAD_FORMAT, note });
-    const sealed = await encrypt(crypto, key, { iv, additionalData: utf8(note.id) }, json);
-    const bytes = new Uint8Array(IV_BYTES + sealed.length);
+    const plaintext = `{"format":${PAYLOAD_FORMAT},"note":${noteJson}}`;
+    const ciphertext = await encrypt(crypto, key, { iv, additionalData: utf8(id) }, plaintext);
+    const bytes = new Uint8Array(IV_BYTES + ciphertext.length);
     bytes.set(iv);
-    bytes.set(sealed, IV_BYTES);
+    bytes.set(ciphertext, IV_BYTES);
     return crypto.toBase64(bytes);
 }
 

@@ -1,7 +1,7 @@
 import { Observable } from '../observable.js';
 import { Engine } from './engine.js';
 import { Membership } from './membership.js';
-import { openPayload, sealPayload } from './payload.js';
+import { encryptPayload, openPayload } from './payload.js';
 
 const WAIT_SECONDS = 25;
 const FIRST_RETRY_MS = 1000;
@@ -135,7 +135,7 @@ export class Sync extends Observable {
         let seen = state.value.cursor;
         for (const { local } of notebook.cards.values()) seen = Math.max(seen, local.revision ?? 0);
         const codec = {
-            seal: (note) => sealPayload(crypto, cipherKey, note),
+            encrypt: (id, noteJson) => encryptPayload(crypto, cipherKey, id, noteJson),
             open: (record) => openPayload(crypto, cipherKey, record),
         };
         const onProgress = (progress) => {

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { cardOf } from '../../../core/notebook/card.js';
 import { Refusal } from '../../../core/refusal.js';
 import { readAddress } from '../../../core/sync/address.js';
-import { openPayload, sealPayload } from '../../../core/sync/payload.js';
+import { encryptPayload, openPayload } from '../../../core/sync/payload.js';
 import { createSyncKey, readSyncKey } from '../../../core/sync/sync_key.js';
 import { createHttpCloud } from '../../../core/sync/transport.js';
 import { nodeCrypto as crypto, quickCrypto, startDevice } from '../../support/device.js';
@@ -59,7 +59,10 @@ test('a payload fits only its own record, and any field that is amiss gives a us
     await phone.lock(ids[1], 'moss');
     const notes = await Promise.all(ids.map((id) => phone.notebook.read(id)));
     const reopen = async (id, note) =>
-        openPayload(crypto, cipherKey, { id, payload: await sealPayload(crypto, cipherKey, note) });
+        openPayload(crypto, cipherKey, {
+            id,
+            payload: await encryptPayload(crypto, cipherKey, note.id, JSON.stringify(note)),
+        });
     assert.equal((await reopen(ids[0], notes[0])).content.body, 'clear');
     assert.equal(await reopen(ids[1], notes[0]), null);
 
