@@ -42,7 +42,7 @@ export class Backup {
             throw new Refusal('unsaved', 'Your last edit is still being saved. Try again in a moment.');
         }
         const timesCleared = this.#timesCleared;
-        const cards = notebook.list();
+        const cards = [...notebook.cards.values()].filter((card) => !card.deleted);
         const file = files.create(FILE_NAME);
         const append = (text) => {
             if (timesCleared !== this.#timesCleared)

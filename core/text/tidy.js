@@ -21,21 +21,22 @@ export function removeBlankLines(text) {
 }
 
 // Each alternative continues a match that has consumed one space or tab, so the text is scanned once.
-const LEADING_RUN = String.raw`(?<=\n.)[ \t]*`;
+const LEADING_RUN = String.raw`(?<![^\n].)[ \t]*`;
 // The lookbehind keeps this linear: a run is tried only from its first character.
-const TRAILING_RUN = String.raw`(?<![ \t].)[ \t]*(?=\n)`;
+const TRAILING_RUN = String.raw`(?<![ \t].)[ \t]*(?=\n|$)`;
 const REPEATED_SPACES = String.raw`(?<= {2}) *`;
 const EXCESS_WHITESPACE = new RegExp(String.raw`[ \t](?:${LEADING_RUN}|${TRAILING_RUN}|${REPEATED_SPACES})`, 'g');
 
 /** `before` and `after` are the characters adjacent to `text`. A boundary in the middle of a line is not trimmed. */
 export function trimSpaces(text, { before = '', after = '' } = {}) {
     if (after && text.endsWith('\n')) return `${trimSpaces(text.slice(0, -1), { before })}\n`;
-    const prefix = before === '' || before === '\n' ? '\n' : '';
-    const suffix = after === '' || after === '\n' ? '\n' : '';
+    // A sentinel stops a mid-line boundary from matching as the start or end of a line.
+    const prefix = before === '' || before === '\n' ? '' : '|';
+    const suffix = after === '' || after === '\n' ? '' : '|';
     const trimmed = (prefix + text + suffix).replace(EXCESS_WHITESPACE, '');
     let end = trimmed.length;
-    while (suffix && trimmed[end - 1] === '\n') end--;
-    return trimmed.slice(prefix.length, end);
+    while (trimmed[end - 1] === '\n') end--;
+    return trimmed.slice(prefix.length, end - suffix.length);
 }
 
 const LIST_ITEM = /^\s*(?:[-*+•◦▪‣–]\s|\d{1,9}[.)]\s|[-*+]?\[[ xX]?\]|[•・])/;

@@ -45,6 +45,14 @@ for (const flags of [
     });
 }
 
+test('notes are exported in the order of creation', async () => {
+    const phone = await startDevice();
+    await phone.create('first');
+    await phone.create('second', { pinned: true });
+    const titles = (await exportNotes(phone)).map(({ title }) => title);
+    assert.deepEqual(titles, ['first', 'second']);
+});
+
 test('a deleted note is not exported', async () => {
     const phone = await startDevice();
     await phone.notebook.remove(await phone.create('walnut'));
