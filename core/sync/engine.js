@@ -46,7 +46,7 @@ export class Engine {
                 await this.#applyRecords(records);
                 received += records.length;
                 onProgress({ received });
-                await this.#breathe();
+                await this.#yieldOrAbort();
             }
             this.#cursor = Math.max(this.#cursor, page.revision);
             this.#storeState();
@@ -77,7 +77,7 @@ export class Engine {
         }
     }
 
-    async #breathe() {
+    async #yieldOrAbort() {
         await this.#pause();
         if (this.#context.signal.aborted) throw new Refusal('stopped', 'Sync was stopped.');
     }
@@ -160,7 +160,7 @@ export class Engine {
         await notebook.readEach(cards, async (batch) => {
             for (const slice of inBatches(batch, { ...SLICE, weigh: ({ card }) => weighCard(card) })) {
                 await Promise.all(slice.map(encryptNote));
-                await this.#breathe();
+                await this.#yieldOrAbort();
             }
         });
         return changes;
