@@ -47,3 +47,6 @@ export function byPinThenEdit(a, b) {
 }
 
 export const shownTitle = (card) => card.title ?? (card.deleted ? 'Deleted note' : 'Locked note');
+
+/** Returns the length of the stored text in UTF-16 units, or 0 for a tombstone. */
+export const getCardSize = (card) => card.size ?? 0;

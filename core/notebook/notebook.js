@@ -5,13 +5,13 @@ import { Observable } from '../observable.js';
 import { createQueue, inBatches } from '../queue.js';
 import { damagedNote, Refusal } from '../refusal.js';
 import { createStamper } from './ancestry.js';
-import { byPinThenEdit, cardOf, titleFor } from './card.js';
+import { byPinThenEdit, cardOf, getCardSize, titleFor } from './card.js';
 import { writeLate } from './clash.js';
 import { Entry } from './entry.js';
 import { parseJson } from './layout.js';
 import { isLocked, isNote, keysOf } from './note.js';
 
-const READ_BATCH_LIMITS = { count: 256, weight: 2_000_000, weigh: (card) => card.size ?? 0 };
+const READ_BATCH_LIMITS = { count: 256, weight: 2_000_000, weigh: getCardSize };
 
 const sameFields = (a, b) => Object.keys({ ...a, ...b }).every((name) => a[name] === b[name]);
 

@@ -11,8 +11,7 @@ async function salvage(storage, shelf, found) {
         if (type !== 'part' || !label || parts.get(label)?.place[0] > generation) continue;
         parts.set(label, { place: [generation, Math.max(piece + 1, parts.get(label)?.place[1] ?? 0)] });
     }
-    const packKeys = PACKS.map((pack) => shelf.packKey(pack)).filter(Boolean);
-    for (const text of await storage.read(packKeys)) {
+    for (const text of await storage.read(shelf.getPackKeys())) {
         for (const [label, line] of readPack(text)) parts.set(label, { place: PACKED, json: unpackLine(label, line) });
     }
     const known = new Set(shelf.cards.keys());

@@ -15,7 +15,7 @@ export class PackCache {
 
     /** Replaces the cached packs with those of `shelf`. */
     async loadShelf(shelf) {
-        const keys = PACKS.map((pack) => shelf.packKey(pack)).filter(Boolean);
+        const keys = shelf.getPackKeys();
         const texts = await this.read(keys);
         this.#shelfNumber = shelf.number;
         this.#textsByKey = new Map(keys.map((key, index) => [key, texts[index]]));

@@ -69,9 +69,13 @@ export class Shelf {
         return this.packs[pack] ? shelfKey(pack, this.number, this.packs[pack]) : null;
     }
 
+    getPackKeys() {
+        return PACKS.map((pack) => this.packKey(pack)).filter(Boolean);
+    }
+
     /** Every key that the stored generation uses. */
     keys() {
-        const keys = PACKS.map((pack) => this.packKey(pack)).filter(Boolean);
+        const keys = this.getPackKeys();
         if (this.generation !== null) keys.push(shelfKey('index', this.number, this.generation));
         for (const [id, places] of this.places) {
             for (const name in places) {

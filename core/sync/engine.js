@@ -1,5 +1,6 @@
 import { createPacer } from '../clock.js';
 import { hasSeen, headOf } from '../notebook/ancestry.js';
+import { getCardSize } from '../notebook/card.js';
 import { receive } from '../notebook/clash.js';
 import { createQueue, inBatches } from '../queue.js';
 import { Refusal } from '../refusal.js';
@@ -9,8 +10,6 @@ const BATCH = { count: 256, weight: 1_500_000 };
 const MAX_CONCURRENT_BATCHES = 4;
 const MOST_FRUITLESS_ROUNDS = 5;
 const MOST_SKIPPED_STORED = 10_000;
-
-const weighCard = (card) => card.size ?? 0;
 
 /** Moves notes between the notebook and a `remote` of `{ pull, push }`, under one token, until `signal` aborts. */
 export class Engine {
@@ -61,7 +60,7 @@ export class Engine {
         for (let fruitless = 0, due = this.#due(); due.length > 0; due = this.#due()) {
             if (fruitless === MOST_FRUITLESS_ROUNDS)
                 throw new Refusal('unavailable', 'The server keeps refusing changes.');
-            const batches = inBatches(due, { ...BATCH, weigh: weighCard });
+            const batches = inBatches(due, { ...BATCH, weigh: getCardSize });
             let sent = 0;
             const work = async () => {
                 for (const cards of batches) {
@@ -158,7 +157,7 @@ export class Engine {
             else refused.set(id, { pending: local.pending, reason: 'It is damaged on this device.' });
         }
         await notebook.readEach(cards, async (batch) => {
-            for (const slice of inBatches(batch, { ...SLICE, weigh: ({ card }) => weighCard(card) })) {
+            for (const slice of inBatches(batch, { ...SLICE, weigh: ({ card }) => getCardSize(card) })) {
                 await Promise.all(slice.map(encryptNote));
                 await this.#yieldOrAbort();
             }
