@@ -1,7 +1,8 @@
 import { isOneCharacter, splitsPair } from './characters.js';
 import { PICTOGRAPH } from './emoji.js';
 
-const scripts = (names) => names.replace(/(\w+) ?/g, String.raw`\p{scx=$1}`);
+// Hermes rejects Script_Extensions (`scx`) for many scripts, so these patterns use Script (`sc`).
+const scripts = (names) => names.replace(/(\w+) ?/g, String.raw`\p{sc=$1}`);
 const pattern = (source) => new RegExp(source, 'u');
 
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
@@ -14,10 +15,12 @@ const FLAG_TAGS = /^[\u{E0030}-\u{E0039}\u{E0061}-\u{E007A}]{3,7}\u{E007F}/u;
 const SELECTOR = /\p{Variation_Selector}/u;
 const HAN = /\p{sc=Han}/u;
 const SPELT_WITHOUT_JOINERS = scripts('Latin Greek Cyrillic Han Hiragana Katakana Hangul Bopomofo Common Inherited');
-const JOINING_LETTER = pattern(String.raw`(?![${SPELT_WITHOUT_JOINERS}])[\p{L}\p{M}]`);
+// Letters and marks of joining scripts whose Script is Common or Inherited: the tatweel, Arabic vowel marks, Vedic signs.
+const SHARED_JOINING = String.raw`[\u0640\u064B-\u0655\u0670\u1CD0-\u1CD2\u1CD4-\u1CFA\u1DFA\uA9CF\u{102E0}\u{1133B}]`;
+const JOINING_LETTER = pattern(String.raw`(?![${SPELT_WITHOUT_JOINERS}])[\p{L}\p{M}]|${SHARED_JOINING}`);
 const UNSPACED = pattern(`[${scripts('Thai Lao Khmer Myanmar')}]`);
 const RIGHT_TO_LEFT = scripts('Hebrew Arabic Syriac Thaana Nko Samaritan Mandaic Adlam Hanifi_Rohingya');
-const RIGHT_TO_LEFT_LETTER = pattern(String.raw`(?=\p{L})[${RIGHT_TO_LEFT}]`);
+const RIGHT_TO_LEFT_LETTER = pattern(String.raw`(?=\p{L})[${RIGHT_TO_LEFT}\u0640]`);
 
 // Enough to reach the visible character beyond the longest run that spelling needs.
 const NEIGHBOURS = 24;

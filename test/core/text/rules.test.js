@@ -64,3 +64,7 @@ test('words are runs between spaces, and each Han or kana character is one', () 
         [0, 2, 5, 4, 2],
     );
 });
+
+test('a joiner stays beside an Arabic vowel mark or a tatweel', () => {
+    for (const text of ['\u064E\u200C ', '\u0640\u200D ', ' \u200D\u0670']) assert.equal(cleanText(text), text);
+});
