@@ -18,11 +18,13 @@ const LAYERS = {
     server: [],
 };
 const CORE_LAYERS = {
-    'core/editing': ['core/notebook', 'core/kinds', 'core/lock', 'core/text'],
-    'core/sync': ['core/notebook', 'core/kinds', 'core/lock', 'core/text'],
-    'core/notebook': ['core/kinds', 'core/lock', 'core/text'],
+    'core/editor': ['core/notes', 'core/history', 'core/lock', 'core/storage', 'core/kinds', 'core/text'],
+    'core/sync': ['core/notes', 'core/history', 'core/lock', 'core/storage', 'core/kinds', 'core/text'],
+    'core/notes': ['core/history', 'core/lock', 'core/storage', 'core/kinds', 'core/text'],
+    'core/history': ['core/lock', 'core/storage', 'core/text'],
     'core/kinds': ['core/text'],
-    'core/lock': [],
+    'core/lock': ['core/storage'],
+    'core/storage': ['core/text'],
     'core/text': [],
 };
 

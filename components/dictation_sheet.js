@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useOverlays } from '../contexts/overlay_context.js';
 import { themed } from '../contexts/palette_context.js';
 import { useObserved, useServices, useWritingStyle } from '../contexts/services_context.js';
-import { startDictation } from '../core/editing/dictation.js';
-import { explain } from '../core/refusal.js';
+import { startDictation } from '../core/editor/dictation.js';
+import { getUserMessage } from '../core/errors.js';
 import { CORNER, ROW } from '../palette.js';
 import Announcement from './announcement.js';
 import Button from './button.js';
@@ -28,7 +28,7 @@ export default function DictationSheet({ onWords, onClose }) {
     const { notify, attempt } = useOverlays();
     const copy = useCopy();
     const writing = useWritingStyle();
-    const inFront = useObserved(services.desk, (desk) => desk.inFront);
+    const isForeground = useObserved(services.sessions, (sessions) => sessions.isForeground);
     const [transcript, setTranscript] = useState('');
     const [failure, setFailure] = useState(null);
     const dictation = useRef(null);
@@ -41,7 +41,7 @@ export default function DictationSheet({ onWords, onClose }) {
             if (problem) notify('Dictation was interrupted. Your words so far are kept.');
             onClose();
         } catch (error) {
-            setFailure(explain(error));
+            setFailure(getUserMessage(error));
         }
     });
 
@@ -52,8 +52,8 @@ export default function DictationSheet({ onWords, onClose }) {
 
     // The permission prompt also takes the app out of the front, but before any word is heard.
     useEffect(() => {
-        if (!inFront && transcript) dictation.current.end();
-    }, [inFront, transcript]);
+        if (!isForeground && transcript) dictation.current.end();
+    }, [isForeground, transcript]);
 
     return (
         <Sheet title="Dictation" onDismiss={onClose}>

@@ -4,10 +4,10 @@ import EmptyState from './empty_state.js';
 
 /** Hides a locked note while the app is not in front, and for good once the note has locked again. */
 export default function LockCover({ note, children }) {
-    const inFront = useObserved(useServices().desk, (desk) => desk.inFront);
+    const isForeground = useObserved(useServices().sessions, (sessions) => sessions.isForeground);
     const isLocked = useObserved(note, ({ isLocked }) => isLocked);
     const isClosed = useObserved(note, ({ closed }) => closed !== null);
-    const isCovered = isLocked && (isClosed || !inFront);
+    const isCovered = isLocked && (isClosed || !isForeground);
     return (
         <>
             <View style={isCovered ? styles.hidden : styles.shown}>{!(isLocked && isClosed) && children}</View>

@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { OverlayContext } from '../contexts/overlay_context.js';
 import { useServices } from '../contexts/services_context.js';
-import { explain } from '../core/refusal.js';
+import { getUserMessage } from '../core/errors.js';
 import Toast from './toast.js';
 
 /** Draws sheets, dialogs and notices over the app. Only the top layer can be reached or read out. */
@@ -34,7 +34,7 @@ export default function OverlayHost({ children }) {
                 try {
                     return await task();
                 } catch (error) {
-                    notify(explain(error, failure));
+                    notify(getUserMessage(error, failure));
                 }
             },
         };
@@ -53,7 +53,7 @@ export default function OverlayHost({ children }) {
     const covered = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered, style: StyleSheet.absoluteFill });
     const giveUp = (onClose) => (error) => {
         onClose();
-        overlays.notify(explain(error));
+        overlays.notify(getUserMessage(error));
     };
     return (
         <OverlayContext value={overlays}>

@@ -10,16 +10,15 @@ import Banner from './banner.js';
 /** The frame of every screen: clear of notches and the keyboard, and hidden from screen readers while under another. */
 export default function Page({ children }) {
     const styles = useStyles();
-    const { store, desk } = useServices();
+    const { sessions } = useServices();
     const isCovered = !useIsFocused();
     const { bottom } = useSafeAreaInsets();
-    const storeFailing = useObserved(store, ({ failing }) => failing);
-    const deskFailing = useObserved(desk, ({ failing }) => failing);
+    const saveFailure = useObserved(sessions, () => sessions.saveFailure);
     return (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
             <SafeAreaView style={styles.page}>
                 <View role="main" aria-hidden={isCovered} inert={isCovered} style={styles.column}>
-                    {(storeFailing || deskFailing) && (
+                    {saveFailure && (
                         <View style={styles.warning}>
                             <Banner
                                 icon="alert-circle-outline"

@@ -7,7 +7,7 @@ import Page from './page.js';
 
 /** Frames a screen. If the screen crashes, it saves the open text and offers a way back. */
 export default function PageGuard({ children }) {
-    const { desk } = useServices();
+    const { sessions } = useServices();
     const navigation = useNavigation();
     const fallback = (
         <EmptyState
@@ -20,7 +20,7 @@ export default function PageGuard({ children }) {
     );
     return (
         <Page>
-            <ErrorBoundary fallback={fallback} onError={() => desk.saveAll()}>
+            <ErrorBoundary fallback={fallback} onError={() => sessions.saveAll()}>
                 {children}
             </ErrorBoundary>
         </Page>

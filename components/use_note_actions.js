@@ -6,12 +6,12 @@ import ConfirmDialog from './confirm_dialog.js';
 import PasswordSheet from './password_sheet.js';
 import SetPasswordSheet from './set_password_sheet.js';
 
-function createNoteActions({ notebook, desk, locks, sync }, { present, notify, attempt }, navigation) {
+function createNoteActions({ notebook, sessions, locks, sync }, { present, notify, attempt }, navigation) {
     let isOpening = false;
 
     /** An open note makes its own changes, so that they stay in order with its saves. */
-    const setFlags = (id, flags) => attempt(() => desk.get(id)?.setFlags(flags) ?? notebook.setFlags(id, flags));
-    const changeLock = (id, change) => desk.get(id)?.changeLock(change) ?? change();
+    const setFlags = (id, flags) => attempt(() => sessions.get(id)?.setFlags(flags) ?? notebook.setFlags(id, flags));
+    const changeLock = (id, change) => sessions.get(id)?.changeLock(change) ?? change();
 
     /** `{ lock }`, after asking for the password if there is one. Null if the writer gives up. */
     async function unlock({ id, salt }) {
@@ -39,18 +39,19 @@ function createNoteActions({ notebook, desk, locks, sync }, { present, notify, a
         setFlags,
         unlock,
         edit,
-        start: (flags) => edit(() => desk.start(flags)),
-        open: (card) => edit(() => unlock(card).then((unlocked) => unlocked && desk.open(card.id, unlocked.lock))),
+        start: (flags) => edit(() => sessions.start(flags)),
+        open: (card) => edit(() => unlock(card).then((unlocked) => unlocked && sessions.open(card.id, unlocked.lock))),
 
         duplicate: (id) =>
             attempt(async () => {
-                if (desk.get(id) && !(await desk.get(id).save())) throw new Error('The note could not be saved');
-                if (notebook.cards.has(id)) await notebook.duplicate(id);
-                notify(notebook.cards.has(id) ? 'Duplicated' : 'Nothing to duplicate yet');
+                if (sessions.get(id) && !(await sessions.get(id).save()))
+                    throw new Error('The note could not be saved');
+                if (notebook.summaries.has(id)) await notebook.duplicate(id);
+                notify(notebook.summaries.has(id) ? 'Duplicated' : 'Nothing to duplicate yet');
             }),
 
         async setPassword(id) {
-            const { salt, title } = notebook.cards.get(id) ?? {};
+            const { salt, title } = notebook.summaries.get(id) ?? {};
             const onSubmit = (choices) => changeLock(id, () => locks.setPassword(id, choices));
             const titleShown = Boolean(salt && title);
             if (await present(SetPasswordSheet, { salt, titleShown, onSubmit }))
@@ -64,14 +65,14 @@ function createNoteActions({ notebook, desk, locks, sync }, { present, notify, a
                     'This note and its history will open without a password, and its text will show in the list and in search.',
                 label: 'Current password',
                 verb: 'Remove lock',
-                salt: notebook.cards.get(id).salt,
+                salt: notebook.summaries.get(id).salt,
                 onPassword: (password) => changeLock(id, () => locks.remove(id, password)).then(() => true),
             });
             if (removed) notify('Lock removed');
         },
 
         async remove(id) {
-            if ((desk.get(id)?.flags ?? notebook.cards.get(id)).readOnly) {
+            if ((sessions.get(id)?.flags ?? notebook.summaries.get(id)).readOnly) {
                 const message = 'A read-only note can’t be deleted. Allow editing first, then delete it.';
                 const offer = { title: 'This note is read-only', message, verb: 'Allow editing', look: 'main' };
                 if (await present(ConfirmDialog, offer)) await setFlags(id, { readOnly: false });
@@ -81,7 +82,7 @@ function createNoteActions({ notebook, desk, locks, sync }, { present, notify, a
             const message = `Its text and its history will be erased${where}. This can’t be undone.`;
             if (!(await present(ConfirmDialog, { title: 'Delete note?', message, verb: 'Delete' }))) return;
             await attempt(async () => {
-                await desk.get(id)?.close();
+                await sessions.get(id)?.close();
                 await notebook.remove(id);
             });
         },

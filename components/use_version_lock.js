@@ -7,7 +7,7 @@ export function useVersionLock(note) {
     const { locks } = useServices();
     const { present } = useOverlays();
     return async ({ keys }) => {
-        if (!keys) return { lock: note.lock };
+        if (!keys) return { lock: note.unlockedKeys };
         const lock = await present(PasswordSheet, {
             title: 'Locked version',
             message: 'This text is under the password that the note had when it was written.',

@@ -4,15 +4,15 @@ import { useServices } from './services_context.js';
 
 /** Tells the core when the app leaves or returns to the front, and when the network changes. */
 export function useDeviceEvents() {
-    const { desk, sync, network } = useServices();
+    const { sessions, sync, network } = useServices();
 
     useEffect(() => {
         const subscription = AppState.addEventListener('change', (state) => {
-            desk.setAppState(state);
-            if (state !== 'inactive') sync.setInFront(state === 'active');
+            sessions.setAppState(state);
+            if (state !== 'inactive') sync.setForeground(state === 'active');
         });
         return () => subscription.remove();
-    }, [desk, sync]);
+    }, [sessions, sync]);
 
-    useEffect(() => network.watch(() => desk.inFront && sync.refresh()), [network, desk, sync]);
+    useEffect(() => network.watch(() => sessions.isForeground && sync.refresh()), [network, sessions, sync]);
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { explain } from '../core/refusal.js';
+import { getUserMessage } from '../core/errors.js';
 
 /** Runs one task at a time for a form. The task is given `onProgress`; a failure becomes `{ code, message }`. */
 export function useSubmission() {
@@ -14,7 +14,7 @@ export function useSubmission() {
             await task((progress) => setState({ busy: true, progress }));
             setState({});
         } catch (error) {
-            setState({ failure: { code: error.code, message: explain(error) } });
+            setState({ failure: { code: error.code, message: getUserMessage(error) } });
         } finally {
             running.current = false;
         }

@@ -46,7 +46,7 @@ async function fillIfEmpty(device) {
         clock: { ...device.clock, now: () => time },
     });
     sync.stop();
-    for (const [hoursAgo, flags, text, lock] of notebook.cards.size === 0 ? DEMO_NOTES : []) {
+    for (const [hoursAgo, flags, text, lock] of notebook.summaries.size === 0 ? DEMO_NOTES : []) {
         time = device.clock.now() - hoursAgo * HOUR;
         const { id } = await notebook.save(notebook.blank(flags), { text });
         if (lock) await locks.setPassword(id, { password: DEMO_PASSWORD, ...lock });

@@ -1,5 +1,5 @@
 // An open lock is `{ salt, bits, key, publicKeys, privateKeys }`. It lives in memory only.
-import { damagedNote, Refusal } from '../refusal.js';
+import { createDamagedNoteError, UserFacingError } from '../errors.js';
 import { deriveBits, importAesKey, openBox, sealBox, utf8 } from './cipher.js';
 import { createEnvelope, createHistoryPair, envelopeKey } from './history_keys.js';
 
@@ -9,10 +9,10 @@ const SHORTEST_PASSWORD = 4;
 
 export function checkNewPassword(password, confirmation) {
     if ([...password.normalize('NFC')].length < SHORTEST_PASSWORD) {
-        throw new Refusal('short', `Password is too short: use at least ${SHORTEST_PASSWORD} characters`);
+        throw new UserFacingError('short', `Password is too short: use at least ${SHORTEST_PASSWORD} characters`);
     }
     if (password.normalize('NFC') !== confirmation.normalize('NFC'))
-        throw new Refusal('mismatch', 'Passwords do not match');
+        throw new UserFacingError('mismatch', 'Passwords do not match');
 }
 
 export function passwordBits(crypto, password, salt) {
@@ -58,6 +58,6 @@ export async function sealBodyUnattended(crypto, { salt, publicKeys, sealedKeys 
 export async function openBody(crypto, lock, content) {
     const key = content.address ? await envelopeKey(crypto, lock, content.address) : lock.key;
     const text = await openBox(crypto, key, content);
-    if (text === null) throw damagedNote();
+    if (text === null) throw createDamagedNoteError();
     return text;
 }

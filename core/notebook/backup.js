@@ -1,5 +1,5 @@
-import { Refusal } from '../refusal.js';
-import { shownTitle } from './card.js';
+import { UserFacingError } from '../errors.js';
+import { getDisplayTitle } from '../notes/note_summary.js';
 import { isLocked } from './note.js';
 
 const FILE_NAME = 'plainnotes-backup.json';
@@ -37,16 +37,16 @@ export class Backup {
 
     /** Writes every live note and opens the share sheet. Returns `{ count, leftOut }`, the latter as titles. */
     async export(onProgress) {
-        const { notebook, desk, files, clock } = this.#services;
-        if (!(await desk.saveAll())) {
-            throw new Refusal('unsaved', 'Your last edit is still being saved. Try again in a moment.');
+        const { notebook, sessions, files, clock } = this.#services;
+        if (!(await sessions.saveAll())) {
+            throw new UserFacingError('unsaved', 'Your last edit is still being saved. Try again in a moment.');
         }
         const timesCleared = this.#timesCleared;
-        const cards = [...notebook.cards.values()].filter((card) => !card.deleted);
+        const cards = [...notebook.summaries.values()].filter((card) => !card.deleted);
         const file = files.create(FILE_NAME);
         const append = (text) => {
             if (timesCleared !== this.#timesCleared)
-                throw new Refusal('changed', 'A note was locked meanwhile. Export again.');
+                throw new UserFacingError('changed', 'A note was locked meanwhile. Export again.');
             file.append(text);
         };
         const leftOut = [];
@@ -58,7 +58,7 @@ export class Backup {
             const entries = [];
             for (const { card, note } of batch) {
                 // Until its first unlock, a revived note's text is under no password, so no backup could open it.
-                if (!note || note.content.address) leftOut.push({ id: card.id, title: shownTitle(card) });
+                if (!note || note.content.address) leftOut.push({ id: card.id, title: getDisplayTitle(card) });
                 else if (!note.content.deleted) entries.push(backupEntry(note, card));
             }
             if (entries.length > 0) append((count > 0 ? ',' : '') + JSON.stringify(entries).slice(1, -1));

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createQueue } from '../queue.js';
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 import { StoredValue } from './stored_value.js';
 
 const nameOf = (id) => `lock.${id}`;
@@ -23,7 +23,10 @@ export class BiometricKeys {
     async setEnabled(enabled) {
         const { biometrics, preferences } = this.#services;
         if (enabled && !(await biometrics.isAvailable())) {
-            throw new Refusal('biometrics', 'Set up a fingerprint or face unlock in this phone’s settings first.');
+            throw new UserFacingError(
+                'biometrics',
+                'Set up a fingerprint or face unlock in this phone’s settings first.',
+            );
         }
         preferences.set({ biometricEnabled: enabled && (await biometrics.confirm()) });
         await this.#dropStale();
@@ -32,7 +35,7 @@ export class BiometricKeys {
     has(id) {
         const { notebook, preferences } = this.#services;
         const salt = this.#stored.value.saltById[id];
-        return preferences.value.biometricEnabled && salt !== undefined && salt === notebook.cards.get(id)?.salt;
+        return preferences.value.biometricEnabled && salt !== undefined && salt === notebook.summaries.get(id)?.salt;
     }
 
     /** Does nothing while the setting is off. If the writer cancels the prompt, the password goes on working. */

@@ -36,14 +36,7 @@ export function cutPieces(json) {
     return pieces;
 }
 
-/** The value in a JSON text, or undefined. */
-export function parseJson(json) {
-    try {
-        return JSON.parse(json);
-    } catch {
-        return undefined;
-    }
-}
+export { parseJson } from '../json.js';
 
 // Indexes and packs are JSON arrays with an element a line, so that damage to one line spares the rest.
 export const joinLines = (lines) => `[\n${lines.join(',\n')}\n]`;

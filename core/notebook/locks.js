@@ -1,5 +1,5 @@
 import { createLock, openBody, openLock, passwordBits, withNewPair } from '../lock/lock.js';
-import { changedElsewhere, Refusal } from '../refusal.js';
+import { createChangedElsewhereError, UserFacingError } from '../errors.js';
 import { Attempts } from './attempts.js';
 import { BiometricKeys } from './biometric_keys.js';
 import { isLocked } from './note.js';
@@ -17,12 +17,12 @@ export class Locks {
     /** Opens a note's or a version's stored keys with a password. Every sheet that takes one comes through here. */
     async tryPassword(keys, password) {
         const { crypto, store } = this.#services;
-        if (this.attempts.waitLeft(keys.salt) > 0) throw new Refusal('wait', 'Too many attempts');
+        if (this.attempts.waitLeft(keys.salt) > 0) throw new UserFacingError('wait', 'Too many attempts');
         const lock = await openLock(crypto, keys, await passwordBits(crypto, password, keys.salt));
         if (!lock) {
             this.attempts.fail(keys.salt);
             await store.flush();
-            throw new Refusal('wrong-password', 'Incorrect password');
+            throw new UserFacingError('wrong-password', 'Incorrect password');
         }
         this.attempts.succeed(keys.salt);
         return lock;
@@ -42,13 +42,13 @@ export class Locks {
         const lock = bits && (await openLock(this.#services.crypto, content, bits));
         if (lock) return this.#complete(id, content, lock);
         if (bits) await this.biometricKeys.forget(id);
-        throw new Refusal('biometrics', 'Biometrics didn’t unlock this note. Enter its password.');
+        throw new UserFacingError('biometrics', 'Biometrics didn’t unlock this note. Enter its password.');
     }
 
     /** Locks a note, or changes its `currentPassword`. Returns the new open lock. */
     async setPassword(id, { password, showTitle, currentPassword, onProgress }) {
         const { crypto, notebook, versions, store } = this.#services;
-        const current = notebook.cards.get(id).salt && (await this.unlock(id, currentPassword));
+        const current = notebook.summaries.get(id).salt && (await this.unlock(id, currentPassword));
         if (current) await versions.sweep(id, { lock: current, onProgress });
         const lock = await this.#relock(id, current, (keys) => createLock(crypto, password, keys), showTitle);
         await versions.sweep(id, { onProgress });
@@ -65,7 +65,7 @@ export class Locks {
 
     async #lockedContent(id) {
         const { content } = await this.#services.notebook.read(id);
-        if (!isLocked(content) || content.deleted) throw changedElsewhere();
+        if (!isLocked(content) || content.deleted) throw createChangedElsewhereError();
         return content;
     }
 
@@ -83,7 +83,7 @@ export class Locks {
         const { notebook, crypto } = this.#services;
         return notebook.update(id, async (entry) => {
             const { content, flags } = entry.note;
-            if (content.salt !== current?.salt || content.deleted) throw changedElsewhere();
+            if (content.salt !== current?.salt || content.deleted) throw createChangedElsewhereError();
             const keys = current ? await openLock(crypto, content, current.bits) : content;
             const body = current ? await openBody(crypto, keys, content) : content.body;
             const lock = await nextLock(keys);

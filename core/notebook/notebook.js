@@ -3,9 +3,9 @@ import { KINDS } from '../kinds/kinds.js';
 import { sealBody } from '../lock/lock.js';
 import { Observable } from '../observable.js';
 import { createQueue, inBatches } from '../queue.js';
-import { damagedNote, Refusal } from '../refusal.js';
+import { createDamagedNoteError, UserFacingError } from '../errors.js';
 import { createStamper } from './ancestry.js';
-import { byPinThenEdit, cardOf, getCardSize, titleFor } from './card.js';
+import { byPinThenEdit, cardOf, getCardSize, titleFor } from '../notes/note_summary.js';
 import { writeLate } from './clash.js';
 import { Entry } from './entry.js';
 import { parseJson } from './layout.js';
@@ -29,12 +29,13 @@ export class Notebook extends Observable {
     }
 
     /** Every card by id, tombstones included. */
-    get cards() {
+    get summaries() {
         return this.#context.store.cards;
     }
 
     /** The live notes' cards: pinned first, then by last edit. The same array until something changes. */
-    list = () => (this.#listed ??= [...this.cards.values()].filter((card) => !card.deleted).sort(byPinThenEdit));
+    listSummaries = () =>
+        (this.#listed ??= [...this.summaries.values()].filter((card) => !card.deleted).sort(byPinThenEdit));
 
     /** A new note, which is not stored until it is saved. */
     blank(flags) {
@@ -62,17 +63,26 @@ export class Notebook extends Observable {
             const json = await store.read(card.id, 'note');
             return { card, json, note: this.#parse(card.id, json) };
         };
-        const currentCards = store.sortByShelf(cards.map(({ id }) => store.cards.get(id)));
+        const currentCards = cards.map(({ id }) => store.cards.get(id));
         for (const batch of inBatches(currentCards, READ_BATCH_LIMITS)) {
             await visitBatch(await Promise.all(batch.map(readNote)));
             await yieldIfDue();
         }
     }
 
+    /**
+     * Reads the texts of `summaries` in batches, and passes each batch to `visitBatch` as `{ summary, text }` items.
+     * `text` is null for a locked or damaged note. No batch is visited after `signal` aborts.
+     */
+    scanTexts(summaries, visitBatch, { signal } = {}) {
+        const toItem = ({ card, note }) => ({ summary: card, text: note?.content.body ?? null });
+        return this.readEach(summaries, (batch) => signal?.aborted || visitBatch(batch.map(toItem)));
+    }
+
     /** Lends `change` the note's Entry, stores what it did in one write, and returns its result. */
     update(id, change, { withNote = true } = {}) {
         return this.#enqueue(id, async () => {
-            const earlier = this.cards.get(id);
+            const earlier = this.summaries.get(id);
             const stored = withNote ? await this.#load(id) : undefined;
             const entry = new Entry(this.#context, id, stored, earlier?.local);
             const result = await change(entry);
@@ -81,9 +91,14 @@ export class Notebook extends Observable {
             if (noteChanged) this.#lastWritten = parts.note = entry.note;
             if (Object.keys(parts).length === 0 && sameFields(entry.local, earlier?.local ?? {})) return result;
             const card = noteChanged ? cardOf(entry.note, entry.local) : { ...earlier, local: entry.local };
+            Object.assign(card, {
+                isLocked: Boolean(card.salt),
+                isPending: Boolean(card.local.pending),
+                notice: card.local.notice,
+            });
             this.#context.store.put(card, parts);
             this.#listed = null;
-            this.emit({ card, earlier, noteChanged });
+            this.emit({ card, earlier, summary: card, previous: earlier, noteChanged });
             return result;
         });
     }
@@ -127,7 +142,7 @@ export class Notebook extends Observable {
         const source = await this.read(id);
         const { stamp, publicKeys, privateKeys, ...content } = source.content;
         const { pinned, readOnly, ...flags } = source.flags;
-        if (content.address) throw new Refusal('unopened', 'Unlock this note once before duplicating it.');
+        if (content.address) throw new UserFacingError('unopened', 'Unlock this note once before duplicating it.');
         const copy = this.blank(flags);
         const own = isLocked(content)
             ? { publicKeys: [], title: content.title && titleFor(content.title, flags, 1) }
@@ -142,9 +157,9 @@ export class Notebook extends Observable {
     /** Leaves a tombstone. A locked note's keeps its keys, so that text which brings the note back can be sealed. */
     remove(id) {
         const erase = async (entry) => {
-            const card = this.cards.get(id);
+            const card = this.summaries.get(id);
             if (!card || card.deleted) return;
-            if (card.readOnly) throw new Refusal('read-only', 'A read-only note can’t be deleted.');
+            if (card.readOnly) throw new UserFacingError('read-only', 'A read-only note can’t be deleted.');
             const stored = this.#parse(id, await this.#context.store.read(id, 'note'));
             entry.note = stored ?? { ...this.blank({ kind: card.kind }), id };
             const { content } = entry.note;
@@ -163,10 +178,10 @@ export class Notebook extends Observable {
     }
 
     async #load(id) {
-        if (!this.cards.has(id)) return null;
+        if (!this.summaries.has(id)) return null;
         if (this.#lastWritten?.id === id) return this.#lastWritten;
         const note = this.#parse(id, await this.#context.store.read(id, 'note'));
-        if (!note) throw damagedNote();
+        if (!note) throw createDamagedNoteError();
         return note;
     }
 }

@@ -1,5 +1,5 @@
 // What a launch does: find each shelf's newest whole generation, reading indexes only.
-import { cardOf } from './card.js';
+import { cardOf } from '../notes/note_summary.js';
 import { PACKS, parseJson, parseKey, pieceKeys, readPack, unpackLine } from './layout.js';
 import { isNote } from './note.js';
 import { PACKED, Shelf } from './shelf.js';

@@ -1,4 +1,4 @@
-import { isCard } from './card.js';
+import { isCard } from '../notes/note_summary.js';
 import {
     cutPieces,
     joinLines,

@@ -1,6 +1,6 @@
 import { Observable } from '../observable.js';
 import { createQueue, inBatches } from '../queue.js';
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 import {
     labelOf,
     NOTES_PER_SHELF,
@@ -54,12 +54,15 @@ export class Store extends Observable {
             if (isNew) await storage.write([['format', JSON.stringify({ format: STORE_FORMAT })]]);
             const format = isNew ? STORE_FORMAT : values.get('format')?.format;
             if (format > STORE_FORMAT) {
-                throw new Refusal('newer', 'These notes were saved by a newer Bareleaf. Update the app to open them.');
+                throw new UserFacingError(
+                    'newer',
+                    'These notes were saved by a newer Bareleaf. Update the app to open them.',
+                );
             }
-            if (format !== STORE_FORMAT) throw new Refusal('unreadable', UNREADABLE);
+            if (format !== STORE_FORMAT) throw new UserFacingError('unreadable', UNREADABLE);
             return new Store(storage, clock, values, await openShelves(storage, keys));
         } catch (cause) {
-            throw cause instanceof Refusal ? cause : new Refusal('unreadable', UNREADABLE, { cause });
+            throw cause instanceof UserFacingError ? cause : new UserFacingError('unreadable', UNREADABLE, { cause });
         }
     }
 

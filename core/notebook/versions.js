@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 import { combine } from '../text/compare.js';
 import { isExposed } from './history.js';
 import { isLocked } from './note.js';
@@ -17,7 +17,7 @@ export class Versions {
 
     /** `{ versions, damaged }`, newest first. A version with `keys` asks for the password that it was sealed under. */
     async list(id, lock) {
-        if (!this.#notebook.cards.has(id)) return { versions: [], damaged: false };
+        if (!this.#notebook.summaries.has(id)) return { versions: [], damaged: false };
         if (lock) await this.sweep(id, { lock });
         const versions = await this.#withHistory(id, lock, (history, ring) => {
             const describe = async (version) => {
@@ -41,7 +41,7 @@ export class Versions {
     read(id, n, lock) {
         return this.#withHistory(id, lock, async (history, ring) => {
             const text = history.find(n) ? await history.textOf(history.find(n), ring) : null;
-            if (text === null) throw new Refusal('damaged', 'This version is damaged and can’t be opened.');
+            if (text === null) throw new UserFacingError('damaged', 'This version is damaged and can’t be opened.');
             return text;
         });
     }
@@ -96,7 +96,7 @@ export class Versions {
 
     /** Finishes every sweep that is due. One that fails stays due. */
     async sweepAll() {
-        const due = [...this.#notebook.cards.values()].filter((card) => card.local.unswept);
+        const due = [...this.#notebook.summaries.values()].filter((card) => card.local.unswept);
         for (const { id } of due) await Promise.allSettled([this.sweep(id)]);
     }
 

@@ -1,9 +1,9 @@
 import { createPacer } from '../clock.js';
 import { hasSeen, headOf } from '../notebook/ancestry.js';
-import { getCardSize } from '../notebook/card.js';
+import { getCardSize } from '../notes/note_summary.js';
 import { receive } from '../notebook/clash.js';
 import { createQueue, inBatches } from '../queue.js';
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 
 const SLICE = { count: 64, weight: 500_000 };
 const BATCH = { count: 256, weight: 1_500_000 };
@@ -59,7 +59,7 @@ export class Engine {
         await this.#takeWaiting();
         for (let fruitless = 0, due = this.#due(); due.length > 0; due = this.#due()) {
             if (fruitless === MOST_FRUITLESS_ROUNDS)
-                throw new Refusal('unavailable', 'The server keeps refusing changes.');
+                throw new UserFacingError('unavailable', 'The server keeps refusing changes.');
             const batches = inBatches(due, { ...BATCH, weigh: getCardSize });
             let sent = 0;
             const work = async () => {
@@ -78,14 +78,14 @@ export class Engine {
 
     async #yieldOrAbort() {
         await this.#pause();
-        if (this.#context.signal.aborted) throw new Refusal('stopped', 'Sync was stopped.');
+        if (this.#context.signal.aborted) throw new UserFacingError('stopped', 'Sync was stopped.');
     }
 
     #due() {
         const { notebook, refused } = this.#context;
         const isHeld = ({ id, local }) =>
             this.waiting.has(id) || this.#skipped.has(id) || refused.get(id)?.pending === local.pending;
-        return [...notebook.cards.values()].filter((card) => card.local.pending && !isHeld(card));
+        return [...notebook.summaries.values()].filter((card) => card.local.pending && !isHeld(card));
     }
 
     #storeState() {
@@ -120,7 +120,7 @@ export class Engine {
     async #applyRecords(records) {
         const { notebook, codec } = this.#context;
         const newRecords = records.filter(
-            ({ id, revision }) => revision > (notebook.cards.get(id)?.local.revision ?? 0),
+            ({ id, revision }) => revision > (notebook.summaries.get(id)?.local.revision ?? 0),
         );
         const remoteNotes = await Promise.all(newRecords.map((record) => codec.open(record)));
         await Promise.all(newRecords.map((record, index) => this.#applyRecord(record, remoteNotes[index])));
@@ -171,7 +171,7 @@ export class Engine {
         const changes = await this.#enqueue('encrypt', () => this.#encryptBatch(cards));
         // A merged record's version vector includes the losing text, so that text must be persisted first.
         if (changes.some(({ local }) => local.held) && !(await this.#context.store.flush())) {
-            throw new Refusal('unavailable', 'Notes could not be saved on this device.');
+            throw new UserFacingError('unavailable', 'Notes could not be saved on this device.');
         }
         const accepted = await Promise.all(changes.map((change) => this.#pushChange(change)));
         this.#storeState();
@@ -195,7 +195,7 @@ export class Engine {
         refused.delete(id);
         if (!result.conflict) {
             await this.#update(id, (entry) => acknowledge(entry, local, result.revision), { withNote: false });
-            if (notebook.cards.get(id).local.pending) {
+            if (notebook.summaries.get(id).local.pending) {
                 await this.#update(id, (entry) => rebase(entry, note, result.revision));
             }
             this.#ownRevisions.add(result.revision);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { parseJson } from '../notebook/layout.js';
-import { Refusal } from '../refusal.js';
+import { parseJson } from '../json.js';
+import { UserFacingError } from '../errors.js';
 
 const PATIENCE_MS = 10_000;
 
@@ -29,7 +29,7 @@ async function readBody(response, onProgress) {
 
 /**
  * One JSON call, whose reply must fit `expect`. It gives up after ten seconds without progress, past any `extraMs`.
- * Every failure is a Refusal; its `cause` is `{ timedOut }` or the server's reply.
+ * Every failure is a UserFacingError; its `cause` is `{ timedOut }` or the server's reply.
  */
 export async function call({ fetch, clock }, url, { method = 'GET', token, body, expect, extraMs = 0, signal }) {
     const controller = new AbortController();
@@ -52,11 +52,13 @@ export async function call({ fetch, clock }, url, { method = 'GET', token, body,
         reply = parseJson(await readBody(response, restartTimer));
     } catch {
         const cause = { timedOut: controller.signal.aborted && !signal?.aborted };
-        throw new Refusal('offline', 'The server can’t be reached. Check its address and your connection.', { cause });
+        throw new UserFacingError('offline', 'The server can’t be reached. Check its address and your connection.', {
+            cause,
+        });
     } finally {
         cancelTimer();
         signal?.removeEventListener('abort', abort);
     }
     if (response.ok && v.is(expect, reply)) return reply;
-    throw new Refusal(...(BY_STATUS[response.status] ?? UNAVAILABLE), { cause: reply });
+    throw new UserFacingError(...(BY_STATUS[response.status] ?? UNAVAILABLE), { cause: reply });
 }

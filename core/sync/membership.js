@@ -4,7 +4,7 @@ import { utf8 } from '../lock/cipher.js';
 import { parseJson } from '../notebook/layout.js';
 import { StoredValue } from '../notebook/stored_value.js';
 import { createQueue, inBatches } from '../queue.js';
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 import { readAddress } from './address.js';
 import { SIGNED_OUT } from './http.js';
 import { createSyncKey, readSyncKey } from './sync_key.js';
@@ -68,7 +68,7 @@ export class Membership {
         const attempt = async (rejected) => {
             const { address, token } = await this.#inTurn(() => this.#pass(rejected));
             await cloud.erase(address, token).catch((error) => {
-                if (error.code !== 'token' || rejected) throw new Refusal('not-erased', error.message);
+                if (error.code !== 'token' || rejected) throw new UserFacingError('not-erased', error.message);
                 return attempt(token);
             });
         };
@@ -98,7 +98,7 @@ export class Membership {
 
     async #pass(rejected) {
         const credentials = await this.credentials();
-        if (!credentials) throw new Refusal('no-key', SIGNED_OUT);
+        if (!credentials) throw new UserFacingError('no-key', SIGNED_OUT);
         const { secret, cipherKey } = await readSyncKey(this.#services.crypto, credentials.key);
         if (!credentials.token || credentials.token === rejected) {
             credentials.token = await this.#services.cloud.addDevice(credentials.address, secret);
@@ -113,7 +113,7 @@ export class Membership {
         const pause = createPacer(clock);
         const forget = ({ local }) =>
             Object.assign(local, { revision: undefined, pending: local.pending ?? true, unsent: true });
-        const stale = [...notebook.cards.values()].filter(({ local }) => local.revision || !local.unsent);
+        const stale = [...notebook.summaries.values()].filter(({ local }) => local.revision || !local.unsent);
         for (const cards of inBatches(stale, { count: 256 })) {
             await Promise.all(cards.map(({ id }) => notebook.update(id, forget, { withNote: false })));
             await pause();

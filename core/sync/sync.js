@@ -21,7 +21,7 @@ export class Sync extends Observable {
     #failures = 0;
     #rejectedToken = null;
     #cancelRetry = null;
-    #inFront = true;
+    #isForeground = true;
     #syncedAt = null;
 
     constructor(services) {
@@ -47,7 +47,7 @@ export class Sync extends Observable {
     }
 
     get pendingCount() {
-        return [...this.#services.notebook.cards.values()].filter((card) => card.local.pending).length;
+        return [...this.#services.notebook.summaries.values()].filter((card) => card.local.pending).length;
     }
 
     /** Starts a new cloud notebook, and returns its key. */
@@ -74,11 +74,11 @@ export class Sync extends Observable {
     }
 
     /** In the background a last save may still go out, but nothing waits on the server or tries again. */
-    setInFront(inFront) {
-        if (inFront === this.#inFront) return;
-        this.#inFront = inFront;
+    setForeground(isForeground) {
+        if (isForeground === this.#isForeground) return;
+        this.#isForeground = isForeground;
         this.#cancelRetry?.();
-        if (inFront) this.refresh();
+        if (isForeground) this.refresh();
         else this.#run?.listening.abort();
     }
 
@@ -133,7 +133,7 @@ export class Sync extends Observable {
         const { state, refused } = this;
         const { signal } = run.controller;
         let seen = state.value.cursor;
-        for (const { local } of notebook.cards.values()) seen = Math.max(seen, local.revision ?? 0);
+        for (const { local } of notebook.summaries.values()) seen = Math.max(seen, local.revision ?? 0);
         const codec = {
             encrypt: (id, noteJson) => encryptPayload(crypto, cipherKey, id, noteJson),
             open: (record) => openPayload(crypto, cipherKey, record),
@@ -162,7 +162,7 @@ export class Sync extends Observable {
     async #listen(run) {
         const { clock } = this.#services;
         const { signal } = run.listening;
-        while (this.#inFront && !signal.aborted) {
+        while (this.#isForeground && !signal.aborted) {
             const askedAt = clock.elapsed();
             const received = await run.engine.pull({ wait: WAIT_SECONDS, signal }).catch((error) => {
                 if (!signal.aborted) throw error;
@@ -213,7 +213,7 @@ export class Sync extends Observable {
             if (isFirstFailure) return this.#restart();
         }
         this.#trouble = STATUS_BY_CODE[error.code] ?? 'unavailable';
-        if (this.#inFront && this.#trouble !== 'signed-out') {
+        if (this.#isForeground && this.#trouble !== 'signed-out') {
             const { clock, crypto } = this.#services;
             const jitter = 0.5 + crypto.randomBytes(1)[0] / 512;
             const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (this.#failures - 1)) * jitter;

@@ -1,6 +1,6 @@
 import { base32crockford, base64urlnopad } from '@scure/base';
 import { expandSecret, importAesKey } from '../lock/cipher.js';
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 
 const KEY_BYTES = 16;
 const CHECK_BYTES = 4;
@@ -27,7 +27,7 @@ export async function readSyncKey(crypto, typed) {
         .replace(/[IL]/g, '1');
     if (letters.length !== KEY_LENGTH) {
         const count = `it should have ${KEY_LENGTH} letters and digits, not ${letters.length}`;
-        throw new Refusal(
+        throw new UserFacingError(
             'key',
             letters ? `This sync key has a typo: ${count}.` : 'Enter the sync key from your other device.',
         );
@@ -35,7 +35,7 @@ export async function readSyncKey(crypto, typed) {
     const bytes = /^[0-9A-TV-Z]+$/.test(letters) && base32crockford.decode(letters).slice(0, KEY_BYTES);
     const spelling = bytes && (await spell(crypto, bytes));
     if (!spelling || spelling.replaceAll('-', '') !== letters) {
-        throw new Refusal('key', 'This sync key has a typo. Check it against your other device.');
+        throw new UserFacingError('key', 'This sync key has a typo. Check it against your other device.');
     }
     return {
         spelling,

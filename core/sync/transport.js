@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { inBatches } from '../queue.js';
-import { Refusal } from '../refusal.js';
+import { UserFacingError } from '../errors.js';
 import { call } from './http.js';
 
 const MOST_RECORDS = 1000;
@@ -136,7 +136,7 @@ export function createHttpCloud(network) {
         createNotebook: (address, secret) =>
             tokenFrom(`${address}/notebooks`, secret).catch((error) => {
                 throw error.code === 'no-notebook'
-                    ? new Refusal('address', 'There is no Bareleaf server at that address.')
+                    ? new UserFacingError('address', 'There is no Bareleaf server at that address.')
                     : error;
             }),
         addDevice: (address, secret) => tokenFrom(`${address}/devices`, secret),

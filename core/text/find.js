@@ -1,4 +1,4 @@
-import { tooLarge } from '../refusal.js';
+import { createTooLargeError } from '../errors.js';
 import { splitsPair } from './characters.js';
 import { lineEnd } from './lines.js';
 import { CAP_BYTES } from './measure.js';
@@ -16,7 +16,7 @@ export function findMatches(text, query) {
 /** Refuses a result that can't fit before building it: a million matches can ask for gigabytes. */
 export function replaceMatches(text, query, replacement) {
     const growth = findMatches(text, query).length * (replacement.length - query.length);
-    if (growth > CAP_BYTES) throw tooLarge();
+    if (growth > CAP_BYTES) throw createTooLargeError();
     return text.replace(literal(query), () => replacement);
 }
 

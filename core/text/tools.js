@@ -41,7 +41,7 @@ function rangeFor(tool, text, selection) {
 }
 
 /** What a tool would do: `{ change, selection, notice }`, or null where it changes nothing. */
-export function planTool(tool, text, selection, locale) {
+export function planTool(tool, text, selection, { locale } = {}) {
     const { start, end } = rangeFor(tool, text, selection);
     const source = text.slice(start, end);
     const selected = selection.start !== selection.end;

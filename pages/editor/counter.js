@@ -4,8 +4,8 @@ import { themed } from '../../contexts/palette_context.js';
 import { plural } from '../../core/text/plural.js';
 import { GUTTER, TYPE } from '../../palette.js';
 
-function getCounts({ working, kind }) {
-    const { selectionCounts, counts } = working;
+function getCounts({ buffer, kind }) {
+    const { selectionCounts, counts } = buffer;
     return { ...(selectionCounts ?? counts), isSelection: selectionCounts !== null, showWords: kind.countsWords };
 }
 

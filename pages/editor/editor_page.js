@@ -13,9 +13,9 @@ import { useNoteLifetime } from './use_note_lifetime.js';
 
 /** Nothing here follows the text. Each part observes only what it shows, so a keystroke renders the field and the counter. */
 export default function EditorPage({ route }) {
-    const { desk } = useServices();
+    const { sessions } = useServices();
     const actions = useNoteActions();
-    const [note] = useState(() => desk.get(route.params.id));
+    const [note] = useState(() => sessions.get(route.params.id));
     const [isFinding, setFinding] = useState(false);
     const { Bar, Body, fieldProps } = KIND_VIEWS[useObserved(note, ({ flags }) => flags.kind)];
     const readOnly = useObserved(note, ({ flags }) => flags.readOnly ?? false);

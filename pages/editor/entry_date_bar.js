@@ -4,7 +4,7 @@ import Label from '../../components/label.js';
 import Touchable from '../../components/touchable.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useObserved } from '../../contexts/services_context.js';
-import { useCards } from '../../contexts/use_cards.js';
+import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
 import { formatDay, neighboursOf } from '../../core/kinds/journal.js';
 import { GUTTER, ROW, TARGET } from '../../palette.js';
 import EntryDateSheet from './entry_date_sheet.js';
@@ -12,9 +12,9 @@ import EntryDateSheet from './entry_date_sheet.js';
 /** A journal entry's date, and the steps to the entries before and after it. */
 export default function EntryDateBar({ note, actions, readOnly }) {
     const { present, notify } = useOverlays();
-    const entries = useCards().filter((card) => card.kind === 'journal');
+    const entries = useNoteSummaries().filter((card) => card.kind === 'journal');
     const entryDate = useObserved(note, ({ flags }) => flags.entryDate);
-    const { previous, next } = neighboursOf(entries, { id: note.id, createdAt: note.note.createdAt, entryDate });
+    const { previous, next } = neighboursOf(entries, { id: note.id, createdAt: note.createdAt, entryDate });
     const date = formatDay(entryDate, 'EEE, d MMMM yyyy');
 
     async function changeDate() {

@@ -3,7 +3,7 @@ import Banner from '../../components/banner.js';
 import { useVersionLock } from '../../components/use_version_lock.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
-import { changedElsewhere } from '../../core/refusal.js';
+import { createChangedElsewhereError } from '../../core/errors.js';
 
 const DETAILS = {
     merged: 'Both devices changed this note. The other text is in History.',
@@ -17,19 +17,19 @@ export default function MergeNotice({ note }) {
     const navigation = useNavigation();
     const unlockVersion = useVersionLock(note);
     const { id } = note;
-    const notice = useObserved(notebook, ({ cards }) => cards.get(id)?.local.notice);
-    const hasOtherText = useObserved(notebook, ({ cards }) => cards.get(id)?.local.held);
+    const notice = useObserved(notebook, ({ summaries }) => summaries.get(id)?.local.notice);
+    const hasOtherText = useObserved(notebook, ({ summaries }) => summaries.get(id)?.local.held);
     if (!notice) return null;
 
     async function combineBoth() {
         const { text } = note;
         let combined = text;
-        for (const version of (await versions.list(id, note.lock)).versions.filter(({ held }) => held)) {
+        for (const version of (await versions.list(id, note.unlockedKeys)).versions.filter(({ held }) => held)) {
             const unlocked = await unlockVersion(version);
             if (!unlocked) return;
-            combined = await versions.combineWith(id, version.n, combined, note.lock, unlocked.lock);
+            combined = await versions.combineWith(id, version.n, combined, note.unlockedKeys, unlocked.lock);
         }
-        if (note.text !== text) throw changedElsewhere();
+        if (note.text !== text) throw createChangedElsewhereError();
         note.replaceText(combined, 'combine');
         if (await note.save()) await versions.dismissNotice(id);
         notify('Combined both texts');

@@ -20,8 +20,8 @@ export default function TopBar({ note, actions, readOnly, onFind }) {
     const kind = useObserved(note, ({ flags }) => flags.kind);
     const pinned = useObserved(note, ({ flags }) => flags.pinned);
     const isLocked = useObserved(note, () => note.isLocked);
-    const canUndo = useObserved(note, ({ working }) => working.history.canUndo);
-    const canRedo = useObserved(note, ({ working }) => working.history.canRedo);
+    const canUndo = useObserved(note, ({ buffer }) => buffer.history.canUndo);
+    const canRedo = useObserved(note, ({ buffer }) => buffer.history.canRedo);
     const view = KIND_VIEWS[kind];
 
     const kinds = Object.entries(KIND_VIEWS).map(([each, { name }]) => ({

@@ -11,16 +11,16 @@ import PageHeader from '../../components/page_header.js';
 import { useVersionLock } from '../../components/use_version_lock.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useServices } from '../../contexts/services_context.js';
-import { explain } from '../../core/refusal.js';
+import { getUserMessage } from '../../core/errors.js';
 import { GUTTER } from '../../palette.js';
 import VersionPreview from './version_preview.js';
 import VersionRow from './version_row.js';
 
 /** With `compare` in its route, it opens straight on the changes of the text that lost a clash. */
 export default function HistoryPage({ route: { params }, navigation }) {
-    const { desk, versions } = useServices();
+    const { sessions, versions } = useServices();
     const { present, attempt } = useOverlays();
-    const [note] = useState(() => desk.get(params.id));
+    const [note] = useState(() => sessions.get(params.id));
     const unlockVersion = useVersionLock(note);
     const [history, setHistory] = useState(null);
     const [preview, setPreview] = useState(null);
@@ -34,8 +34,8 @@ export default function HistoryPage({ route: { params }, navigation }) {
     async function load() {
         await note.save();
         const loaded = await versions
-            .list(note.id, note.lock)
-            .catch((error) => ({ versions: [], failure: explain(error) }));
+            .list(note.id, note.unlockedKeys)
+            .catch((error) => ({ versions: [], failure: getUserMessage(error) }));
         const lostText = params.compare && loaded.versions.find(({ held }) => held);
         if (lostText) await show(lostText, 'Changes');
         return loaded;

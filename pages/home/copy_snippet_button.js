@@ -6,14 +6,14 @@ import { useServices } from '../../contexts/services_context.js';
 import { snippetText } from '../../core/kinds/snippet.js';
 
 export default function CopySnippetButton({ card, actions }) {
-    const { desk } = useServices();
+    const { sessions } = useServices();
     const { attempt } = useOverlays();
     const copy = useCopy();
 
     async function copySnippet() {
         const unlocked = await actions.unlock(card);
         if (!unlocked) return;
-        const { note, text } = await desk.read(card.id, unlocked.lock);
+        const { note, text } = await sessions.read(card.id, unlocked.lock);
         await copy(snippetText(text, note.flags));
     }
 

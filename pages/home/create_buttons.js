@@ -11,12 +11,12 @@ const SIZE = 64;
 /** The round buttons. An empty state has a New note button of its own. */
 export default function CreateButtons({ flags, actions, showNew }) {
     const styles = useStyles();
-    const { desk } = useServices();
+    const { sessions } = useServices();
     const { present } = useOverlays();
 
     const onWords = (words) =>
         actions.edit(() => {
-            const note = desk.start(flags);
+            const note = sessions.start(flags);
             note.dictate(words);
             return note;
         });

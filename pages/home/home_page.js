@@ -4,7 +4,7 @@ import Button from '../../components/button.js';
 import EmptyState from '../../components/empty_state.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { useServices } from '../../contexts/services_context.js';
-import { useCards } from '../../contexts/use_cards.js';
+import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
 import { plural } from '../../core/text/plural.js';
 import { KIND_VIEWS, TILES } from '../kind_views.js';
 import CreateButtons from './create_buttons.js';
@@ -20,7 +20,7 @@ export default function HomePage() {
     const actions = useNoteActions();
     const [tile, setTile] = useState(TILES[0]);
     const [query, setQuery] = useState('');
-    const { isSearching, found, failed } = useSearch(useCards(), query);
+    const { isSearching, found, failed } = useSearch(useNoteSummaries(), query);
     const cards = useMemo(
         () => (tile.kind ? found?.filter((card) => card.kind === tile.kind) : found) ?? [],
         [found, tile],

@@ -8,7 +8,7 @@ import Touchable from '../../components/touchable.js';
 import { themed } from '../../contexts/palette_context.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
 import { describeProgress } from '../../core/kinds/checklist.js';
-import { shownTitle } from '../../core/notebook/card.js';
+import { getDisplayTitle } from '../../core/notes/note_summary.js';
 import { CORNER, GUTTER, MONO, ROW } from '../../palette.js';
 
 /** `matched` is the line that a search found, and `when` stands in for the edit date. */
@@ -16,10 +16,10 @@ export default memo(function NoteRow({ card, view, actions, matched, when }) {
     const styles = useStyles();
     const { Menu, clock, sync } = useServices();
     const isSyncOn = useObserved(sync.state, ({ value }) => value.enabled);
-    const { id, pinned, salt, progress, local } = card;
-    const title = shownTitle(card);
+    const { id, pinned, salt, progress, isPending, notice } = card;
+    const title = getDisplayTitle(card);
     const preview = matched && matched !== title ? matched : card.preview;
-    const details = [when ?? describeMoment(card.updatedAt, clock.now()), isSyncOn && local.pending && 'Pending'];
+    const details = [when ?? describeMoment(card.updatedAt, clock.now()), isSyncOn && isPending && 'Pending'];
 
     const menu = [
         { title: pinned ? 'Unpin' : 'Pin', run: () => actions.setFlags(id, { pinned: !pinned }) },
@@ -70,7 +70,7 @@ export default memo(function NoteRow({ card, view, actions, matched, when }) {
                                     {details.filter(Boolean).join(' · ')}
                                 </Label>
                             </View>
-                            {local.notice && (
+                            {notice && (
                                 <Label type="detail" tone="accent">
                                     Merged from another device
                                 </Label>

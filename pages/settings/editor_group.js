@@ -2,7 +2,7 @@ import Label from '../../components/label.js';
 import SwitchRow from '../../components/switch_row.js';
 import { themed } from '../../contexts/palette_context.js';
 import { usePreference, useServices, useWritingStyle } from '../../contexts/services_context.js';
-import { FONT_SIZES, VERSIONS_KEPT } from '../../core/notebook/preferences.js';
+import { FONT_SIZES, VERSIONS_KEPT } from '../../core/storage/preferences.js';
 import { CORNER } from '../../palette.js';
 import Group from './group.js';
 import NumberSetting from './number_setting.js';

@@ -7,11 +7,11 @@ import { usePreference, useServices } from '../../contexts/services_context.js';
 import { ROW, TARGET } from '../../palette.js';
 
 /** A slider for the preference called `name`, with a button for one step each way. */
-export default function NumberSetting({ name, label, unit = '', least, most, step = 1 }) {
+export default function NumberSetting({ name, label, unit = '', min, max, step = 1 }) {
     const palette = usePalette();
     const { preferences } = useServices();
     const value = usePreference(name);
-    const set = (number) => preferences.set({ [name]: Math.min(most, Math.max(least, Math.round(number))) });
+    const set = (number) => preferences.set({ [name]: Math.min(max, Math.max(min, Math.round(number))) });
     return (
         <View>
             <View style={styles.heading}>
@@ -24,16 +24,16 @@ export default function NumberSetting({ name, label, unit = '', least, most, ste
                 <IconButton
                     icon="minus"
                     label={`Decrease ${label.toLowerCase()}`}
-                    disabled={value <= least}
+                    disabled={value <= min}
                     onPress={() => set(value - step)}
                 />
                 <Slider
                     aria-label={label}
-                    aria-valuemin={least}
-                    aria-valuemax={most}
+                    aria-valuemin={min}
+                    aria-valuemax={max}
                     aria-valuenow={value}
-                    minimumValue={least}
-                    maximumValue={most}
+                    minimumValue={min}
+                    maximumValue={max}
                     step={step}
                     value={value}
                     minimumTrackTintColor={palette.accent}
@@ -45,7 +45,7 @@ export default function NumberSetting({ name, label, unit = '', least, most, ste
                 <IconButton
                     icon="plus"
                     label={`Increase ${label.toLowerCase()}`}
-                    disabled={value >= most}
+                    disabled={value >= max}
                     onPress={() => set(value + step)}
                 />
             </View>

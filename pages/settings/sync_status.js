@@ -3,7 +3,7 @@ import Icon from '../../components/icon.js';
 import Label from '../../components/label.js';
 import { describeMoment } from '../../components/moments.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
-import { shownTitle } from '../../core/notebook/card.js';
+import { getDisplayTitle } from '../../core/notes/note_summary.js';
 import { SIGNED_OUT } from '../../core/sync/http.js';
 import { formatNumber, plural } from '../../core/text/plural.js';
 import { GUTTER } from '../../palette.js';
@@ -35,7 +35,7 @@ function describeProblems({ refused, state }, cards) {
     return [
         ...[...refused]
             .slice(0, MOST_NAMED)
-            .map(([id, { reason }]) => `“${shownTitle(cards.get(id))}” was not sent. ${reason}`),
+            .map(([id, { reason }]) => `“${getDisplayTitle(cards.get(id))}” was not sent. ${reason}`),
         refused.size > MOST_NAMED && `${plural(refused.size - MOST_NAMED, 'more note')} not sent.`,
         skipped.length && `Skipped ${plural(skipped.length, 'note')} that this app can’t read. An update may help.`,
     ]
@@ -47,7 +47,7 @@ export default function SyncStatus() {
     const { sync, notebook, clock } = useServices();
     const { icon, words, tone } = STATES[useObserved(sync, ({ status }) => status)];
     const details = useObserved(sync, () => describeDetails(sync, clock.now()));
-    const problems = useObserved(sync, () => describeProblems(sync, notebook.cards));
+    const problems = useObserved(sync, () => describeProblems(sync, notebook.summaries));
     return (
         <View style={styles.row}>
             <Icon name={icon} tone={tone} />

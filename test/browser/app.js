@@ -124,13 +124,13 @@ export class App {
         return key;
     }
 
-    setInFront(inFront) {
+    setForeground(isForeground) {
         return this.page.evaluate(
             (value) => {
                 Object.defineProperty(document, 'visibilityState', { value, configurable: true });
                 document.dispatchEvent(new Event('visibilitychange'));
             },
-            inFront ? 'visible' : 'hidden',
+            isForeground ? 'visible' : 'hidden',
         );
     }
 

@@ -22,9 +22,9 @@ test('an open locked note enables the screen guard', async ({ page }) => {
 });
 
 test('an open locked note is hidden while the app is in the background', async ({ app }) => {
-    await app.setInFront(false);
+    await app.setForeground(false);
     await expect(app.editor).toBeHidden();
-    await app.setInFront(true);
+    await app.setForeground(true);
     await app.reads('pelican');
 });
 
@@ -33,9 +33,9 @@ test.describe('after 60 seconds in the background', () => {
         await app.editor.fill('pelican, edited');
         await app.press('History');
         await expect(app.versions.first()).toContainText('pelican');
-        await app.setInFront(false);
+        await app.setForeground(false);
         await page.clock.setSystemTime(Date.now() + 61_000);
-        await app.setInFront(true);
+        await app.setForeground(true);
     });
 
     test('no plaintext remains in the page or in storage', async ({ app, page }) => {

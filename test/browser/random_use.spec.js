@@ -95,8 +95,8 @@ async function togglePin({ app, model }) {
 const visitHistory = ({ app }) => app.press('History', 'Back');
 
 async function backgroundAndResume({ app }) {
-    await app.setInFront(false);
-    await app.setInFront(true);
+    await app.setForeground(false);
+    await app.setForeground(true);
 }
 
 async function toggleLock({ app, model }) {

@@ -23,7 +23,7 @@ async function dispatchEvent(element, eventName, payload) {
 
 const pressButton = async (name) => dispatchEvent(await screen.findByRole('button', { name }), 'press');
 const fillField = async (label, text) => dispatchEvent(await screen.findByLabelText(label), 'changeText', text);
-const dumpStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const dumpStorage = async () => JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
 
 async function expectStored(text) {
     await waitFor(async () => expect(await dumpStorage()).toContain(text));

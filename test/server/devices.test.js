@@ -24,7 +24,10 @@ test('after the database is restored from a backup, every note is on every devic
     for (let count = 0; count < 50; count++) await laptop.create(`note ${count}`);
     await syncOnce(laptop, tablet, phone, laptop);
     for (const { notebook, text, card } of [phone, tablet, laptop]) {
-        assert.deepEqual([notebook.list().length, await text(id), card(id).local.notice], [51, 'tent pegs', undefined]);
+        assert.deepEqual(
+            [notebook.listSummaries().length, await text(id), card(id).local.notice],
+            [51, 'tent pegs', undefined],
+        );
     }
 });
 
@@ -62,7 +65,7 @@ test('a full notebook names the note that doesn’t fit, holds back no other, an
         [[large], 'The cloud notebook is full.'],
     );
     await syncOnce(tablet);
-    assert.equal(tablet.notebook.list().length, 2);
+    assert.equal(tablet.notebook.listSummaries().length, 2);
     await phone.notebook.remove(old);
     await syncOnce(phone, tablet);
     assert.deepEqual([phone.sync.pendingCount, tablet.card(old).deleted, tablet.card(large).size], [0, true, 6000]);

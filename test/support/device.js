@@ -60,7 +60,7 @@ export async function startDevice({ cloud, start = startServices, ...given } = {
         ...given,
     };
     const services = await start(adapters, cloud);
-    const { desk, store, locks, versions, sync, notebook } = services;
+    const { sessions, store, locks, versions, sync, notebook } = services;
     const lockOf = (id, password) => (password ? locks.unlock(id, password) : null);
 
     async function finish(note, text) {
@@ -72,11 +72,11 @@ export async function startDevice({ cloud, start = startServices, ...given } = {
 
     return {
         ...services,
-        card: (id) => notebook.cards.get(id),
-        create: (text, flags) => finish(desk.start({ kind: 'draft', ...flags }), text),
-        open: async (id, password) => desk.open(id, await lockOf(id, password)),
-        edit: async (id, text, password) => finish(await desk.open(id, await lockOf(id, password)), text),
-        text: async (id, password) => (await desk.read(id, await lockOf(id, password))).text,
+        card: (id) => notebook.summaries.get(id),
+        create: (text, flags) => finish(sessions.start({ kind: 'draft', ...flags }), text),
+        open: async (id, password) => sessions.open(id, await lockOf(id, password)),
+        edit: async (id, text, password) => finish(await sessions.open(id, await lockOf(id, password)), text),
+        text: async (id, password) => (await sessions.read(id, await lockOf(id, password))).text,
         lock: (id, password, options) => locks.setPassword(id, { password, ...options }),
         /** The texts of a note's versions, newest first. One under another password is null. */
         async history(id, password) {

@@ -1,10 +1,10 @@
-import { Refusal } from '../../core/refusal.js';
+import { UserFacingError } from '../../core/errors.js';
 
 const PAGE_RECORDS = 1000;
 
 /**
  * The sync server in memory. Its switches:
- *   failWith   a Refusal's code, with which every call fails
+ *   failWith   a UserFacingError's code, with which every call fails
  *   conflict   a record that the next push meets
  *   around     wraps each pull and push as `(send, kind, token)`, to delay, drop or repeat it
  */
@@ -33,7 +33,7 @@ export class MemoryCloud {
 
     async addDevice(address, secret) {
         this.#begin('token');
-        if (!this.#state.notebooks.has(secret)) throw new Refusal('no-notebook', 'No such notebook');
+        if (!this.#state.notebooks.has(secret)) throw new UserFacingError('no-notebook', 'No such notebook');
         const token = `token-${++this.#tokens}`;
         this.#state.devices.set(token, { secret, told: 0 });
         return token;
@@ -47,7 +47,7 @@ export class MemoryCloud {
 
     connect(address, token, { seen, signal: ownSignal }) {
         const exchange = async (kind, send, heardIn) => {
-            if (ownSignal?.aborted) throw new Refusal('offline', 'Stopped');
+            if (ownSignal?.aborted) throw new UserFacingError('offline', 'Stopped');
             const seenWhenSent = seen;
             const reply = await this.around(async () => send(seenWhenSent), kind, token);
             seen = Math.max(seen, heardIn(reply) ?? 0);
@@ -71,13 +71,13 @@ export class MemoryCloud {
 
     #begin(kind) {
         this.requests.push(kind);
-        if (this.failWith) throw new Refusal(this.failWith, 'The cloud notebook is full.');
+        if (this.failWith) throw new UserFacingError(this.failWith, 'The cloud notebook is full.');
     }
 
     #admit(token, seen) {
         const device = this.#state.devices.get(token);
         const notebook = this.#state.notebooks.get(device?.secret);
-        if (!notebook || seen > device.told) throw new Refusal('token', 'Get a new token');
+        if (!notebook || seen > device.told) throw new UserFacingError('token', 'Get a new token');
         return { device, notebook, tell: (revision = 0) => (device.told = Math.max(device.told, revision)) };
     }
 
@@ -99,7 +99,7 @@ export class MemoryCloud {
         const page = look();
         if (!wait || page.records.length > 0) return page;
         await new Promise((resolve, reject) => {
-            const abort = () => reject(new Refusal('offline', 'Stopped'));
+            const abort = () => reject(new UserFacingError('offline', 'Stopped'));
             signal?.addEventListener('abort', abort);
             this.#waiting.add(() => resolve(signal?.removeEventListener('abort', abort)));
         });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readChecklist, tick } from '../../core/kinds/checklist.js';
-import { Refusal } from '../../core/refusal.js';
+import { UserFacingError } from '../../core/errors.js';
 import { quickCrypto, startDevice } from './device.js';
 import { ADDRESS, syncOnce } from './fleet.js';
 import { MemoryCloud } from './memory_cloud.js';
@@ -28,7 +28,7 @@ async function allTexts(device, id) {
     const { content } = await device.notebook.read(id);
     const lockFor = async (keys) => (keys.salt ? (await openWithEither(device, keys)).lock : null);
     const lock = await lockFor(content);
-    const texts = [(await device.desk.read(id, lock)).text];
+    const texts = [(await device.sessions.read(id, lock)).text];
     for (const { n, keys } of (await device.versions.list(id, lock)).versions) {
         texts.push(await device.versions.read(id, n, keys ? await lockFor(keys) : lock));
     }
@@ -79,7 +79,7 @@ export async function simulate(seed, start) {
             if (kind !== struck) return send();
             if (mishap === 'overtaken') await (overtaking ??= device.card(id).deleted || edit(device, id));
             if (mishap === 'repeated' || mishap === 'unacknowledged') await send();
-            if (mishap === 'lost' || mishap === 'unacknowledged') throw new Refusal('offline', 'Lost');
+            if (mishap === 'lost' || mishap === 'unacknowledged') throw new UserFacingError('offline', 'Lost');
             return send();
         };
         await syncOnce(device);
@@ -109,7 +109,7 @@ export async function simulate(seed, start) {
     for (let step = 0; step < STEPS; step++) {
         const index = random.below(devices.length);
         const device = devices[index];
-        const live = device.notebook.list().toSorted((a, b) => a.createdAt - b.createdAt);
+        const live = device.notebook.listSummaries().toSorted((a, b) => a.createdAt - b.createdAt);
         const crashes = random.chance(0.1);
         // No two notes are made at one moment, so that the choice of note follows from the seed.
         device.clock.date += 1000 - (device.clock.date % 1000) + step + 1;
@@ -124,14 +124,16 @@ export async function simulate(seed, start) {
 
     for (let round = 0; round < 4; round++) await syncOnce(...devices);
     const notesOn = async ({ notebook }) =>
-        JSON.parse(JSON.stringify(await Promise.all([...notebook.cards.keys()].sort().map((id) => notebook.read(id)))));
+        JSON.parse(
+            JSON.stringify(await Promise.all([...notebook.summaries.keys()].sort().map((id) => notebook.read(id)))),
+        );
     const surviving = new Set();
     for (const device of devices) {
         assert.equal(device.sync.pendingCount, 0, `seed ${seed}: notes are still pending`);
         assert.deepEqual(await notesOn(device), await notesOn(devices[0]), `seed ${seed}: the devices differ`);
         await device.versions.sweepAll();
         await device.store.flush();
-        for (const { id, salt } of device.notebook.list()) {
+        for (const { id, salt } of device.notebook.listSummaries()) {
             const stored = JSON.stringify([...device.storage.values]);
             const texts = await allTexts(device, id);
             if (salt)

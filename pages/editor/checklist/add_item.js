@@ -13,7 +13,7 @@ import { CORNER, GUTTER, ROW } from '../../../palette.js';
 export default function AddItem({ note, onAdded }) {
     const styles = useStyles();
     const writing = useWritingStyle();
-    const { desk } = useServices();
+    const { sessions } = useServices();
     const { attempt } = useOverlays();
     const [words, setWords] = useState('');
 
@@ -28,12 +28,12 @@ export default function AddItem({ note, onAdded }) {
     // Words left in the field become an item when the writer leaves it behind.
     const keepWords = useEffectEvent(() => words !== '' && add(words).then(() => note.save()));
     useLayoutEffect(() => {
-        const unsubscribe = desk.subscribe(() => desk.inFront || keepWords());
+        const unsubscribe = sessions.subscribe(() => sessions.isForeground || keepWords());
         return () => {
             unsubscribe();
             keepWords();
         };
-    }, [desk]);
+    }, [sessions]);
 
     return (
         <View style={styles.bar}>

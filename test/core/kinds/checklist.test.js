@@ -24,7 +24,7 @@ function run(title, text) {
     const tool = [...KINDS.list.actions, ...KINDS.list.lineTools(text, caretAt(0))].find(
         (each) => each.title === title,
     );
-    return applyChange(text, planTool(tool, text, caretAt(0), 'en').change);
+    return applyChange(text, planTool(tool, text, caretAt(0), { locale: 'en' }).change);
 }
 
 test('reading any text as a checklist and writing it back changes nothing', () => {

@@ -131,14 +131,14 @@ test('after 60 s in the background, with timers stopped, the last edit is sealed
         [60_000, 'relocked'],
     ]) {
         note.type(`last edit ${away}`);
-        phone.desk.setAppState('background');
+        phone.sessions.setAppState('background');
         phone.clock.date += away;
-        phone.desk.setAppState('active');
+        phone.sessions.setAppState('active');
         assert.equal(note.closed, closed);
     }
     await note.save();
     assert.deepEqual(
-        [note.text, note.lock, note.working.history.canUndo, phone.desk.get(id)],
+        [note.text, note.unlockedKeys, note.buffer.history.canUndo, phone.sessions.get(id)],
         ['', null, false, undefined],
     );
     assert.equal(await phone.text(id, 'moss'), 'last edit 60000');
@@ -149,7 +149,7 @@ test('a biometric key opens its note, falls back when stale, and goes with the l
     const { locks, biometrics } = phone;
     await locks.biometricKeys.setEnabled(true);
     await locks.unlock(id, 'moss', { remember: true });
-    assert.equal((await phone.desk.read(id, await locks.unlockByBiometrics(id))).text, 'shed word: pelican');
+    assert.equal((await phone.sessions.read(id, await locks.unlockByBiometrics(id))).text, 'shed word: pelican');
     biometrics.values.set(`lock.${id}`, Buffer.alloc(32).toString('base64'));
     await assert.rejects(locks.unlockByBiometrics(id), { code: 'biometrics' });
     assert.equal(biometrics.values.size, 0);
@@ -207,7 +207,7 @@ test('through any edits, locks, duplicates, restores and crashes, no stored valu
         let device = await startDevice({ crypto: quickCrypto });
         await device.create('MARKER');
         for (const [action, number, crashAfter] of steps) {
-            const ids = [...device.notebook.cards.keys()];
+            const ids = [...device.notebook.summaries.keys()];
             const id = ids[number % ids.length];
             const password = await passwordOf(device, id, PASSWORDS);
             device.storage.stepsLeft = crashAfter ?? Infinity;
@@ -220,7 +220,7 @@ test('through any edits, locks, duplicates, restores and crashes, no stored valu
             }
             const texts = await device.history(id, await passwordOf(device, id, PASSWORDS));
             assert.ok(texts.every((text) => text.includes('MARKER')));
-            if (!device.notebook.list().every((card) => card.salt)) continue;
+            if (!device.notebook.listSummaries().every((card) => card.salt)) continue;
             checks++;
             assert.equal(device.storage.holds('MARKER') || device.storage.holds('privateKeys'), false);
         }

@@ -61,7 +61,7 @@ test('a deleted note is not exported', async () => {
 
 test('an edit that has not been autosaved is exported', async () => {
     const phone = await startDevice();
-    phone.desk.start({ kind: 'draft' }).type('unsaved', 7);
+    phone.sessions.start({ kind: 'draft' }).type('unsaved', 7);
     const [note] = await exportNotes(phone);
     assert.equal(note.body, 'unsaved');
 });

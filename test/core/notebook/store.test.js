@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { Refusal } from '../../../core/refusal.js';
+import { UserFacingError } from '../../../core/errors.js';
 import { atEveryWrite } from '../../support/crashes.js';
 import { startDevice } from '../../support/device.js';
 import { MemoryStorage } from '../../support/memory_storage.js';
@@ -48,7 +48,7 @@ test('stopped at any write, the first note of a shelf is whole or absent', async
     for (let count = 0; count < 31; count++) await phone.create(`note ${count}`);
     const addTwo = async (doomed) => [await doomed.create('note a'), await doomed.create('note b')];
     await atEveryWrite(phone, addTwo, async (relaunched, finished) => {
-        const cards = relaunched.notebook.list();
+        const cards = relaunched.notebook.listSummaries();
         assert.ok(cards.length >= (finished ? 33 : 31));
         for (const { id, title } of cards) assert.equal(await relaunched.text(id), title);
     });
@@ -81,7 +81,7 @@ test('a megabyte of any script is stored in values that Android can read', async
 
 test('a launch reads no bodies', async () => {
     const relaunched = await (await withThreeNotes()).phone.restart();
-    assert.equal(relaunched.notebook.list().length, 3);
+    assert.equal(relaunched.notebook.listSummaries().length, 3);
     assert.deepEqual(
         relaunched.storage.keysRead.filter((key) => /^(notes|past|part):/.test(key)),
         [],
@@ -113,7 +113,7 @@ test('a damaged note is reported and left as it is, while its neighbours open an
     assert.ok(relaunched.storage.holds('"body":"tw,') && relaunched.storage.holds('one more'));
     assert.deepEqual(await relaunched.backup.export(), { count: 2, leftOut: ['two'] });
     await relaunched.notebook.remove(ids[1]);
-    assert.equal(relaunched.notebook.list().length, 2);
+    assert.equal(relaunched.notebook.listSummaries().length, 2);
 });
 
 for (const [name, spoil] of [
@@ -190,6 +190,6 @@ test('whatever stands in one stored field, each note opens or is refused, and th
             if (key.startsWith('index')) assert.ok(texts.every((text) => device.storage.holds(text)));
         },
     );
-    const refusal = (error) => assert.ok(error instanceof Refusal, error);
+    const refusal = (error) => assert.ok(error instanceof UserFacingError, error);
     await fc.assert(property, runs(1500));
 });

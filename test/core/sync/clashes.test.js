@@ -132,7 +132,7 @@ inBothOrders('a delete against a flag wins, and erases the text', async (context
     await fleet.tablet.notebook.setFlags(fleet.id, { pinned: true });
     await meet(fleet);
     for (const { notebook, storage } of [fleet.phone, fleet.tablet])
-        assert.deepEqual([notebook.list(), storage.holds('walnut')], [[], false]);
+        assert.deepEqual([notebook.listSummaries(), storage.holds('walnut')], [[], false]);
 });
 
 test('text last written here is kept as a version when another device replaces it', async (context) => {

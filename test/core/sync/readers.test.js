@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { cardOf } from '../../../core/notebook/card.js';
-import { Refusal } from '../../../core/refusal.js';
+import { cardOf } from '../../../core/notes/note_summary.js';
+import { UserFacingError } from '../../../core/errors.js';
 import { readAddress } from '../../../core/sync/address.js';
 import { encryptPayload, openPayload } from '../../../core/sync/payload.js';
 import { createSyncKey, readSyncKey } from '../../../core/sync/sync_key.js';
@@ -13,7 +13,7 @@ import { FakeClock, tick } from '../../support/fake_clock.js';
 import { ADDRESS } from '../../support/fleet.js';
 import { runs } from '../../support/random.js';
 
-const refusal = (error) => assert.ok(error instanceof Refusal, error);
+const refusal = (error) => assert.ok(error instanceof UserFacingError, error);
 const remoteOn = (fetch, clock = new FakeClock()) =>
     createHttpCloud({ fetch, clock }).connect(ADDRESS, 'token', { seen: 0 });
 const anyRecord = () => ({ id: randomUUID(), deleted: false, payload: 'AAAA' });

@@ -25,7 +25,7 @@ test('nothing is sent while sync is off, and nothing in the background', async (
     await phone.sync.refresh();
     assert.deepEqual(cloud.requests, []);
     await goOnline(phone);
-    phone.sync.setInFront(false);
+    phone.sync.setForeground(false);
     cloud.requests = [];
     await phone.clock.advance(120_000);
     assert.deepEqual(cloud.requests, []);
@@ -51,7 +51,7 @@ test('a change waits for a pause in typing, even across a restart', async (conte
     await phone.clock.advance(2900);
     assert.deepEqual([note.text, phone.sync.state.value.cursor], ['base, typed', 1]);
     await until(async () => (await phone.clock.advance(200)) ?? note.text === 'theirs');
-    assert.deepEqual([(await phone.history(id))[0], note.working.history.canUndo], ['base, typed', false]);
+    assert.deepEqual([(await phone.history(id))[0], note.buffer.history.canUndo], ['base, typed', false]);
 });
 
 test('a lock that arrives closes the editor, and seals what was being typed', async (context) => {
@@ -117,7 +117,7 @@ test('deletes reach an offline device and a new one, and a joiner’s own notes 
     const { phone, tablet, join } = await startFleet(context);
     const ids = await Promise.all(Array.from({ length: 300 }, (_, index) => phone.create(`note ${index}`)));
     await syncOnce(phone, tablet);
-    assert.equal(tablet.notebook.list().length, 300);
+    assert.equal(tablet.notebook.listSummaries().length, 300);
     await Promise.all(ids.map((id) => phone.notebook.remove(id)));
     await syncOnce(phone, tablet);
     const loner = await startDevice();
@@ -126,7 +126,7 @@ test('deletes reach an offline device and a new one, and a joiner’s own notes 
     await syncOnce(phone, tablet);
     for (const { notebook } of [phone, tablet, laptop])
         assert.deepEqual(
-            notebook.list().map(({ title }) => title),
+            notebook.listSummaries().map(({ title }) => title),
             ['my own'],
         );
 });
@@ -163,7 +163,7 @@ test('a record that won’t open is skipped, holds only its own note, and is tri
     await phone.create('another');
     await syncOnce(phone, tablet);
     assert.deepEqual(
-        [phone.sync.state.value.skipped, await phone.text(id), tablet.notebook.list().length],
+        [phone.sync.state.value.skipped, await phone.text(id), tablet.notebook.listSummaries().length],
         [[id], 'mine, edited', 1],
     );
     assert.equal((await remote.pull(0)).records[0].payload, 'AAAA');
@@ -190,7 +190,7 @@ test('the cursor advances past a device’s own contiguous revisions', async (co
     await phone.create('first');
     await phone.create('second');
     // In the background no long poll follows the push, so only the acknowledgements can move the cursor.
-    phone.sync.setInFront(false);
+    phone.sync.setForeground(false);
     await syncOnce(phone);
     assert.equal(phone.sync.state.value.cursor, 2);
 });
@@ -207,7 +207,7 @@ test('the cursor does not skip a revision that another device wrote during a pus
         }
         return sendRequest();
     };
-    phone.sync.setInFront(false);
+    phone.sync.setForeground(false);
     await syncOnce(phone);
     await syncOnce(phone);
     assert.equal(await phone.text(tabletNoteId), 'from the tablet');

@@ -29,7 +29,7 @@ const run = (title, input) =>
             LINE_TOOLS.find((tool) => tool.title === title),
             text,
             selection,
-            'en',
+            { locale: 'en' },
         ),
     );
 
@@ -79,7 +79,7 @@ test('no tool touches text outside its range, or splits a character', () => {
     const anyTool = fc.constantFrom(...LINE_TOOLS, ...LIST_ACTIONS);
     const property = fc.property(awkwardText, fc.nat(), fc.nat(), anyTool, (text, first, second, tool) => {
         const selection = rangeIn(text, first, second);
-        const plan = planTool(tool, text, selection, 'en');
+        const plan = planTool(tool, text, selection, { locale: 'en' });
         fc.pre(plan && selection.end > selection.start);
         const after = applyChange(text, plan.change);
         const { start, end } = tool.byLine ? wholeLines(text, selection) : selection;

@@ -9,7 +9,7 @@
 import { isDay } from '../kinds/journal.js';
 import { KINDS } from '../kinds/kinds.js';
 import { titleOf } from '../text/title.js';
-import { isLocked, isTime } from './note.js';
+import { isLocked, isTime } from '../notebook/note.js';
 
 export const titleFor = (text, { kind }, copies) => titleOf(KINDS[kind].titleLine(text), copies);
 
@@ -46,7 +46,7 @@ export function byPinThenEdit(a, b) {
     return (b.pinned ? 1 : 0) - (a.pinned ? 1 : 0) || b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
 }
 
-export const shownTitle = (card) => card.title ?? (card.deleted ? 'Deleted note' : 'Locked note');
+export const getDisplayTitle = (card) => card.title ?? (card.deleted ? 'Deleted note' : 'Locked note');
 
 /** Returns the length of the stored text in UTF-16 units, or 0 for a tombstone. */
 export const getCardSize = (card) => card.size ?? 0;

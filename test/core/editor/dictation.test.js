@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startDictation } from '../../../core/editing/dictation.js';
+import { startDictation } from '../../../core/editor/dictation.js';
 import { FakeClock } from '../../support/fake_clock.js';
 
 function listen() {

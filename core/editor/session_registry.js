@@ -1,36 +1,40 @@
 import { openBody } from '../lock/lock.js';
 import { isLocked } from '../notebook/note.js';
 import { Observable } from '../observable.js';
-import { changedElsewhere, Refusal } from '../refusal.js';
+import { createChangedElsewhereError, UserFacingError } from '../errors.js';
+import { NotePersistence } from './note_persistence.js';
 import { OpenNote } from './open_note.js';
 
 const RELOCK_MS = 60_000;
 
 /** The notes that are open. Pages find theirs here by id, so that no text or key travels in a route. */
-export class Desk extends Observable {
+export class SessionRegistry extends Observable {
     /** False from the moment the app leaves the front, until it is back and overdue locks are closed. */
-    inFront = true;
+    isForeground = true;
     #services;
     #notes = new Map();
+    #persistences = new Map();
     #leftAt = null;
     #cancelRelock = null;
 
     constructor(services) {
         super();
         this.#services = services;
+        services.store.subscribe(() => this.emit());
     }
 
     get(id) {
         return this.#notes.get(id);
     }
 
-    /** Whether any open note's text is waiting on a save that failed. */
-    get failing() {
-        return [...this.#notes.values()].some((note) => note.failing);
+    /** Why a save is being retried: 'storage-full', 'storage' or 'internal'. Null while every save succeeds. */
+    get saveFailure() {
+        if (this.#services.store.failing) return 'storage-full';
+        return [...this.#notes.values()].some((note) => note.saveError) ? 'internal' : null;
     }
 
     /** How long a change from another device to this note should wait. */
-    busyFor = (id) => this.get(id)?.busyFor ?? 0;
+    busyFor = (id) => (this.get(id) ? this.#persistences.get(id).idleDelay : 0);
 
     start(flags) {
         return this.#add(this.#services.notebook.blank(flags), '', null);
@@ -41,13 +45,13 @@ export class Desk extends Observable {
         const { notebook, crypto } = this.#services;
         const note = await notebook.read(id);
         const { content } = note;
-        if (content.deleted || content.salt !== lock?.salt) throw changedElsewhere();
+        if (content.deleted || content.salt !== lock?.salt) throw createChangedElsewhereError();
         return { note, text: isLocked(content) ? await openBody(crypto, lock, content) : content.body };
     }
 
     async open(id, lock = null) {
         if (this.get(id) && !(await this.get(id).close())) {
-            throw new Refusal('unsaved', 'This note’s last edit is still being saved. Try again in a moment.');
+            throw new UserFacingError('unsaved', 'This note’s last edit is still being saved. Try again in a moment.');
         }
         const { note, text } = await this.read(id, lock);
         return this.#add(note, text, lock);
@@ -70,24 +74,29 @@ export class Desk extends Observable {
             this.#cancelRelock();
             this.#leftAt = null;
         }
-        this.inFront = state === 'active';
-        if (!this.inFront) this.saveAll();
+        this.isForeground = state === 'active';
+        for (const note of this.isForeground ? [] : this.#notes.values()) note.commitInput();
+        if (!this.isForeground) this.saveAll();
         this.emit();
     }
 
     #relock() {
-        for (const note of this.#notes.values()) if (note.lock) note.close('relocked');
+        for (const note of this.#notes.values()) if (note.unlockedKeys) note.close('relocked');
     }
 
     #add(stored, text, lock) {
-        const note = new OpenNote(this.#services, stored, text, lock);
+        const note = new OpenNote(text, this.#services, (host) =>
+            this.#persistences
+                .set(stored.id, new NotePersistence(this.#services, host, stored, text, lock))
+                .get(stored.id),
+        );
         this.#notes.set(note.id, note);
         this.#services.store.prepareWrite(note.id);
-        let failing = false;
-        note.subscribe((event) => {
-            if (event === 'finished' && this.get(note.id) === note) this.#notes.delete(note.id);
-            if (note.failing !== failing) this.emit();
-            failing = note.failing;
+        let saveError = null;
+        note.subscribe(() => {
+            if (note.isFinished && this.get(note.id) === note) this.#notes.delete(note.id);
+            if (note.saveError !== saveError) this.emit();
+            saveError = note.saveError;
         });
         return note;
     }

@@ -8,7 +8,7 @@ const REST_MS = 200;
  * The live notes' cards. A flood of changes renders a few times a second, and a page under another doesn't render
  * at all, unless a note has been locked or deleted.
  */
-export function useCards() {
+export function useNoteSummaries() {
     const { notebook, clock } = useServices();
     const isFocused = useIsFocused();
     const subscribe = useCallback(
@@ -33,5 +33,5 @@ export function useCards() {
         },
         [notebook, clock, isFocused],
     );
-    return useSyncExternalStore(subscribe, notebook.list);
+    return useSyncExternalStore(subscribe, notebook.listSummaries);
 }

@@ -17,7 +17,7 @@ const type = (note, keys) => [...keys].forEach((key) => put(note, key));
 
 async function start(kind = 'draft') {
     const phone = await startDevice();
-    return { phone, note: phone.desk.start({ kind }) };
+    return { phone, note: phone.sessions.start({ kind }) };
 }
 
 test('undo goes by bursts, a paste is one step, and the selection comes back', async () => {
@@ -58,13 +58,13 @@ test('undoing any run of edits gives back the start, and redoing gives the end',
                 else put(note, action);
             }
             const last = note.text;
-            assert.deepEqual(note.working.counts, measure(last));
-            while (note.working.history.canUndo) {
+            assert.deepEqual(note.buffer.counts, measure(last));
+            while (note.buffer.history.canUndo) {
                 note.undo();
                 assert.ok(note.text.isWellFormed());
             }
             assert.equal(note.text, first);
-            while (note.working.history.canRedo) note.redo();
+            while (note.buffer.history.canRedo) note.redo();
             assert.equal(note.text, last);
         },
     );
@@ -74,7 +74,7 @@ test('undoing any run of edits gives back the start, and redoing gives the end',
 test('there are at least 200 steps, and a tool that changes nothing adds none', async () => {
     const { note } = await start();
     assert.equal(note.runTool(LINE_TOOLS[0]), 'Nothing to change');
-    assert.equal(note.working.history.canUndo, false);
+    assert.equal(note.buffer.history.canUndo, false);
     for (let step = 0; step < 250; step++) put(note, 'ab');
     for (let step = 0; step < 250; step++) note.undo();
     assert.equal(note.text, '');
@@ -98,7 +98,7 @@ test('an edit past the cap is refused whole, and deleting works', async () => {
     assert.equal(note.text, nearlyFull);
     put(note, 'ab');
     put(note, '', 1);
-    assert.equal(note.working.counts.bytes, CAP_BYTES - 1);
+    assert.equal(note.buffer.counts.bytes, CAP_BYTES - 1);
 });
 
 test('a read-only note takes no edit of any sort, and can’t be deleted', async () => {
@@ -152,7 +152,7 @@ test('it saves a second after typing stops, and every five while it goes on', as
 test('it saves on leaving, and on going to the background', async () => {
     const { phone, note } = await start();
     type(note, 'return');
-    phone.desk.setAppState('background');
+    phone.sessions.setAppState('background');
     await phone.clock.advance(1);
     assert.ok(phone.storage.holds('return'));
     type(note, ' the ladder');
@@ -172,7 +172,7 @@ test('a new note left empty is not kept, unless its history holds words', async 
         await phone.clock.advance(2000);
         put(note, '', text.length);
         await note.close();
-        assert.equal(phone.notebook.list().length, kept);
+        assert.equal(phone.notebook.listSummaries().length, kept);
     }
 });
 
@@ -222,10 +222,10 @@ for (const [operation, faultOn, faultOff] of [
         put(note, ' and new');
         await note.close();
         await phone.clock.advance(10_000);
-        assert.ok(phone.store.failing || phone.desk.failing);
+        assert.ok(phone.sessions.saveFailure);
         Object.assign(phone.storage, faultOff);
         await phone.clock.advance(3000);
-        assert.ok(!phone.store.failing && !phone.desk.failing);
+        assert.ok(!phone.sessions.saveFailure);
         assert.equal(await (await phone.restart()).text(id), 'old and new');
     });
 }

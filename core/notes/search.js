@@ -27,7 +27,7 @@ export class Search {
 
     /** The matching cards in the list's order, or null until `prepare` has read every note. */
     find(query) {
-        const listed = this.#notebook.list();
+        const listed = this.#notebook.listSummaries();
         if (this.#listed !== listed) {
             if (this.#missing().length > 0) return null;
             this.#listed = listed;
@@ -55,7 +55,7 @@ export class Search {
     }
 
     #missing() {
-        return this.#notebook.list().filter((card) => !this.#texts.has(card.id));
+        return this.#notebook.listSummaries().filter((card) => !this.#texts.has(card.id));
     }
 
     #remember({ id, title = '' }, body = '') {
@@ -71,7 +71,7 @@ export class Search {
                 (batch) => {
                     for (const { card, note } of batch) {
                         // A note that changed while it was being read, perhaps by being locked, is read again.
-                        if (this.#notebook.cards.get(card.id) === card) this.#remember(card, note?.content.body);
+                        if (this.#notebook.summaries.get(card.id) === card) this.#remember(card, note?.content.body);
                     }
                 },
             );
