@@ -35,12 +35,26 @@ function createNoteActions({ notebook, sessions, locks, sync }, { present, notif
         if (note) navigation[navigation.canGoBack() ? 'replace' : 'navigate']('Editor', { id: note.id });
     }
 
-    return {
+    const actions = {
         setFlags,
         unlock,
         edit,
         start: (flags) => edit(() => sessions.start(flags)),
-        open: (card) => edit(() => unlock(card).then((unlocked) => unlocked && sessions.open(card.id, unlocked.lock))),
+        open: (summary, { selection } = {}) =>
+            edit(async () => {
+                const unlocked = await unlock(summary);
+                const note = unlocked && (await sessions.open(summary.id, unlocked.lock));
+                if (selection) note?.revealSelection(selection);
+                return note;
+            }),
+        lockNow: (id) => sessions.get(id)?.close(),
+        getLockMenuItems: (id) =>
+            notebook.summaries.get(id)?.isLocked
+                ? [
+                      { title: 'Change password', run: () => actions.setPassword(id) },
+                      { title: 'Remove lock', run: () => actions.removeLock(id) },
+                  ]
+                : [{ title: 'Lock', run: () => actions.setPassword(id) }],
 
         duplicate: (id) =>
             attempt(async () => {
@@ -87,6 +101,7 @@ function createNoteActions({ notebook, sessions, locks, sync }, { present, notif
             });
         },
     };
+    return actions;
 }
 
 /** What can be done to a note from its row or its editor, each with its sheet or confirmation. */
