@@ -6,6 +6,8 @@ import { cleanText } from '../text/paste.js';
 // A box followed by "(" is a Markdown link.
 const BOX = /^(([ \t\u00A0]*)(?:[-*+•][ \t\u00A0]*)?)\[([ \u00A0xX]?)\](?!\()([ \t\u00A0]?)/;
 const INDENT_AND_BULLET = /^([ \t]*)((?:[-*+–]|\d{1,9}[.)])\s+|[•◦▪‣・]\s*)?/;
+// The boxes and ticks that other apps export, after any bullet or number. Group 1 is set for a ticked one.
+const FOREIGN_BOX = /^(?:([☑☒✅✓✔🗹]|\[[xX✓✔]\](?!\())|[☐□▢◻◽⬜❏❑❒🔲○◯⚪]|\[ ?\](?!\())[\uFE0E\uFE0F]?\s*/u;
 
 /** An item is `{ isItem, line, lead, mark, gap, words, done, depth }`. Any other line is a heading of `words`. */
 export function readRow(text, line = 0) {
@@ -38,9 +40,24 @@ export function progressOf(rows) {
 
 export const describeProgress = ({ done, total }) => `${done} of ${total} done`;
 
-export const isBulleted = (line) => BOX.test(line) || INDENT_AND_BULLET.exec(line)[2] !== undefined;
+export const isBlankRow = (row) => !row.isItem && isBlank(row.words);
 
-export const asItem = (line) => (BOX.test(line) ? line : line.replace(INDENT_AND_BULLET, '$1- [ ] '));
+export const setDone = (row, done) =>
+    row.isItem && row.done !== done ? { ...row, mark: done ? 'x' : ' ', done } : row;
+
+/** Whether `line` starts with a box in this app's syntax or another app's. */
+export const hasBox = (line) => BOX.test(line) || FOREIGN_BOX.test(line.replace(INDENT_AND_BULLET, ''));
+
+export const isBulleted = (line) => hasBox(line) || INDENT_AND_BULLET.exec(line)[2] !== undefined;
+
+/** Converts `line` to an item. Its bullet or number is dropped, and another app's box keeps its state. */
+export function asItem(line) {
+    if (BOX.test(line)) return line;
+    const [marker, indent] = INDENT_AND_BULLET.exec(line);
+    const rest = line.slice(marker.length);
+    const [box = '', tickSign] = FOREIGN_BOX.exec(rest) ?? [];
+    return `${indent}- [${tickSign ? 'x' : ' '}] ${rest.slice(box.length)}`;
+}
 
 /** The row on a line, and where that line starts and ends. */
 function locate(text, line) {

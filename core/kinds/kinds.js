@@ -3,7 +3,8 @@ import { leadingLines, lineNumberAt } from '../text/lines.js';
 import { firstLine } from '../text/title.js';
 import { LINE_TOOLS } from '../text/tools.js';
 import { continueList, progressOf, readChecklist, readRow } from './checklist.js';
-import { LIST_ACTIONS, listLineTools } from './checklist_tools.js';
+import { LIST_ACTIONS } from './checklist_actions.js';
+import { listLineTools } from './checklist_tools.js';
 import { dayOf } from './journal.js';
 import { typeExactly } from './snippet.js';
 

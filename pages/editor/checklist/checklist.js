@@ -10,7 +10,7 @@ import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useObserved, useWritingStyle } from '../../../contexts/services_context.js';
 import { describeProgress, progressOf, readChecklist } from '../../../core/kinds/checklist.js';
-import { LIST_ACTIONS } from '../../../core/kinds/checklist_tools.js';
+import { LIST_ACTIONS } from '../../../core/kinds/checklist_actions.js';
 import { caretAt } from '../../../core/text/change.js';
 import { isBlank } from '../../../core/text/lines.js';
 import { CORNER, GUTTER } from '../../../palette.js';

@@ -105,6 +105,6 @@ test('the list actions', () => {
         run('Move done to bottom', '[x] a\n [ ] a1\n[ ] b\nH\n[x] c\n[] d'),
         '[ ] b\n[x] a\n [ ] a1\nH\n[] d\n[x] c',
     );
-    assert.equal(run('Clear done', 'H\n[x] a\n [ ] open child\n[ ] b'), 'H\n [ ] open child\n[ ] b');
+    assert.equal(run('Clear done', 'H\n[x] a\n [ ] open child\n[ ] b'), 'H\n[ ] open child\n[ ] b');
     assert.equal(run('Untick all', '* [X] a\n[] b'), '* [ ] a\n[] b');
 });

@@ -1,0 +1,78 @@
+// The actions that only a list has. They have the shape of line tools, and run through `OpenNote.runTool`.
+import { isBlank, reworkLines } from '../text/lines.js';
+import { plural } from '../text/plural.js';
+import { asItem, isBlankRow, isBulleted, progressOf, readChecklist, readRow, setDone } from './checklist.js';
+import { arrangeSiblings, removeItems, transformRows } from './checklist_tree.js';
+
+const countItems = (text) => progressOf(readChecklist(text));
+
+/** Whether the line at `index` is written as the list's name or as a heading. */
+function looksLikeHeading(lines, index) {
+    const line = lines[index];
+    if (isBulleted(line)) return false;
+    if (/^#+ /.test(line) || /[:：]$/.test(line.trimEnd())) return true;
+    if (index === 0) return lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
+    return (index === 1 || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
+}
+
+function makeItems(text, shouldSkip) {
+    return reworkLines(text, (lines) =>
+        lines.map((line, index) => (isBlank(line) || shouldSkip(lines, index) ? line : asItem(line))),
+    );
+}
+
+function clearDone(text, { selected }) {
+    return transformRows(text, (rows) => {
+        const kept = removeItems(rows, (row) => row.done);
+        // A heading that moved up to the first line would become the list's name.
+        const exposesHeading = !selected && rows[0].isItem && kept[0]?.isItem === false && !isBlankRow(kept[0]);
+        return exposesHeading ? [readRow(''), ...kept] : kept;
+    });
+}
+
+const MAKE_ITEMS = {
+    id: 'make-items',
+    title: 'Make items',
+    icon: 'format-list-checkbox',
+    byLine: true,
+    run: (text, { selected }) => makeItems(text, (lines, index) => !selected && looksLikeHeading(lines, index)),
+    report: (before, after) => `Made ${plural(countItems(after).total - countItems(before).total, 'item')}`,
+};
+
+/** Make items for the checklist view, which shows the first line as the list's name. */
+export const MAKE_ITEMS_BELOW_NAME = {
+    ...MAKE_ITEMS,
+    run: (text) => makeItems(text, (lines, index) => index === 0 || looksLikeHeading(lines, index)),
+};
+
+export const LIST_ACTIONS = [
+    MAKE_ITEMS,
+    {
+        id: 'move-done-to-bottom',
+        title: 'Move done to bottom',
+        icon: 'format-vertical-align-bottom',
+        byLine: true,
+        run: (text) =>
+            arrangeSiblings(text, (nodes) => [
+                ...nodes.filter(({ row }) => !row.done),
+                ...nodes.filter(({ row }) => row.done),
+            ]),
+        report: () => 'Moved done items to the bottom',
+    },
+    {
+        id: 'clear-done',
+        title: 'Clear done',
+        icon: 'broom',
+        byLine: true,
+        run: clearDone,
+        report: (before) => `Cleared ${plural(countItems(before).done, 'done item')}`,
+    },
+    {
+        id: 'untick-all',
+        title: 'Untick all',
+        icon: 'checkbox-multiple-blank-outline',
+        byLine: true,
+        run: (text) => transformRows(text, (rows) => rows.map((row) => setDone(row, false))),
+        report: (before) => `Unticked ${plural(countItems(before).done, 'item')}`,
+    },
+];
