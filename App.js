@@ -1,40 +1,45 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import monoFont from './assets/fonts/jetbrains_mono_plain.ttf';
-import { ServicesContext } from './contexts/services_context.js';
-import { startServices } from './core/services.js';
+import { ServicesContext, useObserved } from './contexts/services_context.js';
+import { Launcher } from './core/launcher.js';
 import LaunchPage from './pages/launch/launch_page.js';
 import PageStack from './pages/page_stack.js';
 import { MONO } from './palette.js';
 
-/** `device` holds the adapters: a phone's from index.js, or a browser's from dev/index.js. */
-export default function App({ device }) {
+/**
+ * Starts the services on `adapters`, a phone's or a browser's, and returns the root component.
+ * Call it once per process: every mount of that component shares the same services.
+ */
+export default function createApp(adapters) {
+    const launcher = new Launcher(adapters);
+    launcher.start();
+    return function Root() {
+        return <App launcher={launcher} />;
+    };
+}
+
+function App({ launcher }) {
     const [fontsLoaded, fontError] = useFonts({ [MONO]: monoFont, ...MaterialCommunityIcons.font });
-    const [launch, setLaunch] = useState({ tries: 0 });
-    const { tries, services, error } = launch;
-
-    useEffect(() => {
-        startServices(device).then(
-            (started) => setLaunch({ tries, services: started }),
-            (failure) => setLaunch({ tries, error: failure }),
-        );
-    }, [device, tries]);
-
+    const { services, error, migrationProgress } = useObserved(launcher, ({ state }) => state);
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
-                    {services && (fontsLoaded || fontError) ? (
-                        <ServicesContext value={services}>
+                    <ServicesContext value={services ?? launcher.device}>
+                        {services && (fontsLoaded || fontError) ? (
                             <PageStack />
-                        </ServicesContext>
-                    ) : (
-                        <LaunchPage error={error} onRetry={() => setLaunch({ tries: tries + 1 })} />
-                    )}
+                        ) : (
+                            <LaunchPage
+                                error={error}
+                                migrationProgress={migrationProgress}
+                                onRetry={() => launcher.start()}
+                            />
+                        )}
+                    </ServicesContext>
                 </KeyboardProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

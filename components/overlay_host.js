@@ -8,12 +8,12 @@ import Toast from './toast.js';
 
 /** Draws sheets, dialogs and notices over the app. Only the top layer can be reached or read out. */
 export default function OverlayHost({ children }) {
-    const { focus, crypto } = useServices();
+    const { focus, crypto, diagnostics } = useServices();
     const [layers, setLayers] = useState([]);
     const [toast, setToast] = useState(null);
 
     const overlays = useMemo(() => {
-        const notify = (message) => setToast({ message, key: crypto.randomId() });
+        const notify = (message, { action } = {}) => setToast({ message, action, key: crypto.randomId() });
         const closeWhere = (matches, result) =>
             setLayers((all) =>
                 all.map((layer) => (matches(layer) && !layer.closed ? { ...layer, closed: true, result } : layer)),
@@ -34,11 +34,12 @@ export default function OverlayHost({ children }) {
                 try {
                     return await task();
                 } catch (error) {
+                    diagnostics.recordError('action', error);
                     notify(getUserMessage(error, failure));
                 }
             },
         };
-    }, [focus, crypto]);
+    }, [focus, crypto, diagnostics]);
 
     // A layer answers once it has left the screen, when what lay under it can take focus again.
     useEffect(() => {
@@ -52,6 +53,7 @@ export default function OverlayHost({ children }) {
     const shown = layers.filter((layer) => !layer.closed);
     const covered = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered, style: StyleSheet.absoluteFill });
     const giveUp = (onClose) => (error) => {
+        diagnostics.recordError('sheet.render', error);
         onClose();
         overlays.notify(getUserMessage(error));
     };
@@ -65,7 +67,7 @@ export default function OverlayHost({ children }) {
                     </ErrorBoundary>
                 </View>
             ))}
-            {toast && <Toast key={toast.key} message={toast.message} onDone={setToast} />}
+            {toast && <Toast key={toast.key} message={toast.message} action={toast.action} />}
         </OverlayContext>
     );
 }

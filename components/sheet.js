@@ -15,8 +15,19 @@ import { CORNER, GUTTER, NO_RING, ROW } from '../palette.js';
 import IconButton from './icon_button.js';
 import Label from './label.js';
 
-/** A panel on a dimmed page. It rises from the bottom, or with `centred` is a dialog. */
-export default function Sheet({ title, centred = false, onDismiss, children }) {
+/**
+ * A panel on a dimmed page. It rises from the bottom, or with `centred` is a dialog. With `compact` it takes at most
+ * half the screen, and the page stays readable. `headerActions` are controls shown before the close button.
+ */
+export default function Sheet({
+    title,
+    centred = false,
+    compact = false,
+    closeLabel = 'Cancel',
+    headerActions,
+    onDismiss,
+    children,
+}) {
     const styles = useStyles();
     const { focus } = useServices();
     const insets = useSafeAreaInsets();
@@ -32,21 +43,22 @@ export default function Sheet({ title, centred = false, onDismiss, children }) {
     }, [distance, focus]);
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, !compact && styles.dimmed]}>
             <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onDismiss()} />
             <View style={[centred ? styles.middle : styles.bottom, { marginTop: insets.top + GUTTER }]}>
                 <Animated.View
                     role="dialog"
                     aria-modal
                     aria-label={title}
-                    style={[centred ? styles.dialog : styles.sheet, rising]}
+                    style={[centred ? styles.dialog : styles.sheet, compact && styles.compact, rising]}
                     onAccessibilityEscape={() => onDismiss()}
                 >
                     <View style={styles.header}>
                         <Label ref={heading} tabIndex={-1} role="heading" type="header" style={styles.title}>
                             {title}
                         </Label>
-                        {!centred && <IconButton icon="close" label="Cancel" onPress={() => onDismiss()} />}
+                        {headerActions}
+                        {!centred && <IconButton icon="close" label={closeLabel} onPress={() => onDismiss()} />}
                     </View>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
@@ -64,10 +76,12 @@ const useStyles = themed((palette) => {
     const place = { flex: 1, alignItems: 'center', pointerEvents: 'box-none' };
     const panel = { width: '100%', maxHeight: '100%', backgroundColor: palette.card };
     return {
-        scrim: { flex: 1, overflow: 'hidden', backgroundColor: palette.scrim },
+        backdrop: { flex: 1, overflow: 'hidden' },
+        dimmed: { backgroundColor: palette.scrim },
         bottom: { ...place, justifyContent: 'flex-end' },
         middle: { ...place, justifyContent: 'center', padding: 24 },
         sheet: { ...panel, maxWidth: 560, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
+        compact: { maxHeight: '50%', borderWidth: 1, borderBottomWidth: 0, borderColor: palette.rule },
         dialog: {
             ...panel,
             maxWidth: 400,

@@ -1,38 +1,58 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlays } from '../contexts/overlay_context.js';
 import { themed } from '../contexts/palette_context.js';
 import { useServices } from '../contexts/services_context.js';
-import { CORNER, GUTTER } from '../palette.js';
+import { CORNER, GUTTER, ROW, TARGET } from '../palette.js';
 import Announcement from './announcement.js';
+import Label from './label.js';
+import Touchable from './touchable.js';
 
-const ABOVE_THE_BARS = 124;
+const BOTTOM_BARS_HEIGHT = 124;
+const BASE_DURATION_MS = 2500;
+const BASE_DURATION_WITH_ACTION_MS = 8000;
+const DURATION_PER_CHARACTER_MS = 50;
 
-export default function Toast({ message, onDone }) {
+/** A short notice. Touches pass through it, unless it has an `action` of `{ title, run }`. */
+export default function Toast({ message, action }) {
     const styles = useStyles();
     const { clock } = useServices();
+    const { attempt, dismissNotice } = useOverlays();
     const { bottom } = useSafeAreaInsets();
-    useEffect(() => clock.after(2500 + 50 * message.length, () => onDone(null)), [clock, message, onDone]);
+    const baseDuration = action ? BASE_DURATION_WITH_ACTION_MS : BASE_DURATION_MS;
+    const duration = baseDuration + DURATION_PER_CHARACTER_MS * message.length;
+    useEffect(() => clock.after(duration, dismissNotice), [clock, duration, dismissNotice]);
+
+    function runAction() {
+        dismissNotice();
+        attempt(action.run);
+    }
+
     return (
-        <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-            <KeyboardAvoidingView behavior="padding" style={styles.place}>
-                <View style={[styles.toast, { marginBottom: bottom + ABOVE_THE_BARS }]}>
-                    <Announcement message={message} tone="page" />
+        <View style={[styles.overlay, !action && styles.passive, { bottom: bottom + BOTTOM_BARS_HEIGHT }]}>
+            <KeyboardStickyView offset={{ opened: bottom }} style={styles.sticky}>
+                <View style={styles.toast}>
+                    <Announcement message={message} tone="page" style={styles.message} />
+                    {action && (
+                        <Touchable aria-label={action.title} style={styles.action} onPress={runAction}>
+                            <Label type="title" tone="inverseAccent">
+                                {action.title}
+                            </Label>
+                        </Touchable>
+                    )}
                 </View>
-            </KeyboardAvoidingView>
+            </KeyboardStickyView>
         </View>
     );
 }
 
 const useStyles = themed((palette) => ({
-    untouchable: { pointerEvents: 'none' },
-    place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', marginHorizontal: GUTTER },
-    toast: {
-        maxWidth: 480,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 10,
-        borderRadius: CORNER.control,
-        backgroundColor: palette.ink,
-    },
+    overlay: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
+    sticky: { maxWidth: '100%' },
+    toast: { ...ROW, borderRadius: CORNER.control, backgroundColor: palette.ink },
+    passive: { pointerEvents: 'none' },
+    message: { flexShrink: 1, maxWidth: 480, paddingHorizontal: GUTTER, paddingVertical: 10 },
+    action: { justifyContent: 'center', minHeight: TARGET, paddingHorizontal: GUTTER },
 }));

@@ -1,10 +1,11 @@
 import { registerRootComponent } from 'expo';
-import App from '../App.js';
+import createApp from '../App.js';
 import config from '../app.json';
 import { systemClock } from '../core/clock.js';
 import { withDemoNotes } from './demo.js';
 import { clipboard, crypto, files, network, screenGuard, shareText, system } from './stand_ins/browser.js';
 import { focus } from './stand_ins/focus.js';
+import { readRegionSettings } from './stand_ins/locale.js';
 import Menu from './stand_ins/menu.js';
 import { createBiometrics, secrets } from './stand_ins/secrets.js';
 import { createSpeech } from './stand_ins/speech.js';
@@ -18,8 +19,7 @@ const device = {
     syncAddress: process.env.EXPO_PUBLIC_SYNC_URL ?? '',
     clock: systemClock,
     fetch: (url, options) => fetch(url, options),
-    locale: new Intl.Collator().resolvedOptions().locale,
-    weekStart: 1,
+    ...readRegionSettings(),
     biometrics: createBiometrics(switches.get('biometrics')),
     speech: createSpeech(switches.get('microphone')),
     clipboard,
@@ -34,6 +34,5 @@ const device = {
     storage,
     system,
 };
-const handedIn = switches.has('demo') ? withDemoNotes(device) : device;
 
-registerRootComponent(() => <App device={handedIn} />);
+registerRootComponent(createApp(switches.has('demo') ? withDemoNotes(device) : device));

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+import createApp from '../../App.js';
+import { adapters } from '../../device/adapters.js';
 import { describePlatform } from './platform.js';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -8,11 +10,10 @@ configure({ asyncUtilTimeout: 30_000 });
 // React Native's TextInput has this method, but its Jest mock does not.
 TextInput.prototype.setSelection = jest.fn();
 
-const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');
-// Required after the spy is installed, because index.js registers the root component on load.
-require('../../index.js');
-const [, getRootComponent] = registerSpy.mock.calls.findLast(([name]) => name === 'main');
-const Root = getRootComponent();
+function launchApp() {
+    const Root = createApp(adapters);
+    return renderAsync(<Root />);
+}
 
 /** Flushes React updates without awaiting the handler, which may resolve only when a sheet closes. */
 async function dispatchEvent(element, eventName, payload) {
@@ -58,7 +59,7 @@ async function createReadOnlyNote(text) {
 
 beforeEach(async () => {
     await AsyncStorage.clear();
-    await renderAsync(<Root />);
+    await launchApp();
 });
 
 test('pasted text is saved to AsyncStorage without invisible characters', async () => {
@@ -82,7 +83,7 @@ test('a locked note opens with its password after a relaunch', async () => {
     await createNote('pelican');
     await lockOpenNote('moss');
     await screen.unmountAsync();
-    await renderAsync(<Root />);
+    await launchApp();
     await dispatchEvent(await screen.findByText('Locked note'), 'press');
     await fillField('Password', 'moss');
     await pressButton('Unlock');
