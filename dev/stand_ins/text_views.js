@@ -1,0 +1,33 @@
+const NOTE_FIELD = 'textarea[aria-label^="Note text"]';
+
+export const textViews = {
+    readChangeEvent: ({ target }) => ({
+        text: target.value,
+        selection: { start: target.selectionStart, end: target.selectionEnd },
+    }),
+
+    setSelection: (input, { start, end }) => input.setSelectionRange(start, end, input.selectionDirection),
+
+    measureSize(view) {
+        const { width, height } = view.getBoundingClientRect();
+        return height > 0 ? { width, height } : null;
+    },
+};
+
+// On a phone, a tap on a button leaves the focus in the text field.
+document.addEventListener('mousedown', (event) => {
+    if (document.activeElement.matches(NOTE_FIELD) && event.target.closest('[role=button]')) event.preventDefault();
+});
+
+// The browser's undo stack knows nothing of the note's, so its shortcuts press the app's buttons.
+window.addEventListener(
+    'keydown',
+    (event) => {
+        const { key, ctrlKey, metaKey, shiftKey, altKey, target } = event;
+        if (!(ctrlKey || metaKey) || altKey || !/^[zy]$/i.test(key) || !target.matches(NOTE_FIELD)) return;
+        event.preventDefault();
+        const label = shiftKey || /y/i.test(key) ? 'Redo' : 'Undo';
+        target.closest('[role=main]').querySelector(`[aria-label=${label}]`).click();
+    },
+    true,
+);
