@@ -1,0 +1,41 @@
+// What a row of History says about a version. It counts words without aligning the texts, so it is linear.
+import { findChange } from './change.js';
+import { detach, firstCharacters } from './characters.js';
+import { invertMatching, matchOccurrences, UNMATCHED } from './diff_sequences.js';
+import { listWords } from './diff_tokens.js';
+import { isBlank, lineEnd, lineStart } from './lines.js';
+import { measure } from './measure.js';
+
+const MAX_LINE_LENGTH = 100;
+
+/** The multiset differences of two arrays, each in its original order. */
+function subtractCommonValues(before, after) {
+    const sources = matchOccurrences(before, after);
+    const targets = invertMatching(sources, before.length);
+    return {
+        removed: before.filter((_, index) => targets[index] === UNMATCHED),
+        added: after.filter((_, index) => sources[index] === UNMATCHED),
+    };
+}
+
+const listTouchedLines = (text, start, end) => text.slice(lineStart(text, start), lineEnd(text, end)).split('\n');
+const findNonBlankLine = (lines) => lines.find((line) => !isBlank(line));
+
+/**
+ * Returns `{ addedWordCount, removedWordCount, firstChangedLine }`. A word that only moved is not counted.
+ * `firstChangedLine` is the first new or edited line, else the first removed line, else the first moved line, else ''.
+ */
+export function summariseChanges(beforeText, afterText) {
+    const change = findChange(beforeText, afterText);
+    if (!change) return { addedWordCount: 0, removedWordCount: 0, firstChangedLine: '' };
+    const beforeLines = listTouchedLines(beforeText, change.from, change.to);
+    const afterLines = listTouchedLines(afterText, change.from, change.from + change.insert.length);
+    const lines = subtractCommonValues(beforeLines, afterLines);
+    const words = subtractCommonValues(listWords(lines.removed.join('\n')), listWords(lines.added.join('\n')));
+    const line = findNonBlankLine(lines.added) ?? findNonBlankLine(lines.removed) ?? findNonBlankLine(afterLines) ?? '';
+    return {
+        addedWordCount: measure(words.added.join(' ')).words,
+        removedWordCount: measure(words.removed.join(' ')).words,
+        firstChangedLine: detach(firstCharacters(line.trim(), MAX_LINE_LENGTH)),
+    };
+}
