@@ -60,8 +60,9 @@ test('no iOS usage description is a library default', () => {
     for (const description of readUsageDescriptions().values()) assert.match(description, /^Bareleaf /);
 });
 
-test('iOS excludes AsyncStorage from iCloud backups', () => {
-    assert.match(readOutput(PLIST), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+test('iOS allows http only on the local network', () => {
+    assert.match(readOutput(PLIST), /NSAllowsArbitraryLoads<\/key>\s*<false/);
+    assert.match(readOutput(PLIST), /NSAllowsLocalNetworking<\/key>\s*<true/);
 });
 
 test('Android requests only the permissions in use', () => {
@@ -85,25 +86,29 @@ test('the Android manifest references both backup rule files', () => {
     assert.match(readOutput(MANIFEST), /fullBackupContent="@xml\/backup_rules"/);
 });
 
+// createAsyncStorage keeps its file in a subdirectory of the database domain, which path="." includes.
 test('API level 31 and later exclude the database from cloud backups', () => {
-    assert.match(readExtractionRules('cloud-backup'), /<exclude domain="database"/);
+    assert.match(readExtractionRules('cloud-backup'), /<exclude domain="database" path="\."/);
     assert.doesNotMatch(readExtractionRules('cloud-backup'), /<include/);
 });
 
 test('API level 31 and later include the database in a device transfer', () => {
-    assert.match(readExtractionRules('device-transfer'), /<include domain="database"/);
+    assert.match(readExtractionRules('device-transfer'), /<include domain="database" path="\."/);
 });
 
 test('API levels 28 to 30 back up only for a device transfer', () => {
-    assert.match(readOutput(`${RESOURCES}/xml-v28/backup_rules.xml`), /requireFlags="deviceToDeviceTransfer"/);
+    assert.deepEqual(readOutput(`${RESOURCES}/xml-v28/backup_rules.xml`).match(/<include.*>/g), [
+        '<include domain="database" path="." requireFlags="deviceToDeviceTransfer"/>',
+    ]);
 });
 
-test('API levels below 28 back up nothing', () => {
-    assert.doesNotMatch(readOutput(`${RESOURCES}/xml/backup_rules.xml`), /<include/);
+test('API levels below 28 exclude the database from every backup', () => {
+    assert.match(readOutput(`${RESOURCES}/xml/backup_rules.xml`), /<exclude domain="database" path="\."/);
 });
 
-test('the 6 MB AsyncStorage limit is raised on Android', () => {
-    assert.match(readOutput(GRADLE_PROPERTIES), /^AsyncStorage_db_size_in_MB=16384$/m);
+// Android's network security configuration has no address ranges, so core/sync/address.js enforces them.
+test('Android release builds allow http', () => {
+    assert.match(readOutput(MANIFEST), /usesCleartextTraffic="true"/);
 });
 
 test('Android release builds strip the debug logs that contain transcripts', () => {
