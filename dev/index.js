@@ -5,11 +5,13 @@ import { systemClock } from '../core/clock.js';
 import { withDemoNotes } from './demo.js';
 import { clipboard, crypto, files, network, screenGuard, shareText, system } from './stand_ins/browser.js';
 import { focus } from './stand_ins/focus.js';
+import { createKeyboard } from './stand_ins/keyboard.js';
 import { readRegionSettings } from './stand_ins/locale.js';
 import Menu from './stand_ins/menu.js';
 import { createBiometrics, secrets } from './stand_ins/secrets.js';
 import { createSpeech } from './stand_ins/speech.js';
 import { storage } from './stand_ins/storage.js';
+import { textViews } from './stand_ins/text_views.js';
 import './stand_ins/text_direction.js';
 
 const switches = new URLSearchParams(location.search);
@@ -22,6 +24,7 @@ const device = {
     ...readRegionSettings(),
     biometrics: createBiometrics(switches.get('biometrics')),
     speech: createSpeech(switches.get('microphone')),
+    keyboard: createKeyboard(switches.has('keyboard')),
     clipboard,
     crypto,
     files,
@@ -33,6 +36,7 @@ const device = {
     shareText,
     storage,
     system,
+    textViews,
 };
 
 registerRootComponent(createApp(switches.has('demo') ? withDemoNotes(device) : device));

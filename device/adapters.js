@@ -5,6 +5,7 @@ import { clipboard } from './clipboard.js';
 import { crypto } from './crypto.js';
 import { files } from './files.js';
 import { focus } from './focus.js';
+import { keyboard } from './keyboard.js';
 import { readRegionSettings } from './locale.js';
 import Menu from './menu.js';
 import { network } from './network.js';
@@ -14,6 +15,7 @@ import { shareText } from './share.js';
 import { speech } from './speech.js';
 import { storage } from './storage.js';
 import { system } from './system.js';
+import { textViews } from './text_views.js';
 
 export const adapters = {
     appVersion: config.expo.version,
@@ -26,6 +28,7 @@ export const adapters = {
     crypto,
     files,
     focus,
+    keyboard,
     Menu,
     network,
     screenGuard,
@@ -34,4 +37,5 @@ export const adapters = {
     speech,
     storage,
     system,
+    textViews,
 };

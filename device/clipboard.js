@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 import { UserFacingError } from '../core/errors.js';
 
@@ -12,4 +12,6 @@ export const clipboard = {
         }
         if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text');
     },
+    /** Resolves to the plain-text form, or to '' if iOS's paste prompt is refused. */
+    read: () => getStringAsync(),
 };

@@ -9,7 +9,10 @@ export const crypto = {
     fromBase64: base64.decode,
 };
 
-export const clipboard = { copy: (text) => navigator.clipboard.writeText(text) };
+export const clipboard = {
+    copy: (text) => navigator.clipboard.writeText(text),
+    read: () => navigator.clipboard.readText(),
+};
 
 const fileUrls = [];
 

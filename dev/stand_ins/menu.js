@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 import Icon from '../../components/icon.js';
 import Touchable from '../../components/touchable.js';
 import { themed } from '../../contexts/palette_context.js';
@@ -43,7 +43,7 @@ export default function Menu({ actions, onHold = false, children }) {
                     onRequestClose={() => close()}
                     onDismiss={finish}
                 >
-                    <View role="menu" style={[styles.menu, popup.at]}>
+                    <ScrollView role="menu" style={[styles.menu, popup.at]}>
                         {actions.map((action) => (
                             <Touchable
                                 key={action.title}
@@ -58,7 +58,7 @@ export default function Menu({ actions, onHold = false, children }) {
                                 {action.checked && <Icon name="check" tone="accent" />}
                             </Touchable>
                         ))}
-                    </View>
+                    </ScrollView>
                     <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => close()} />
                 </Modal>
             )}
@@ -71,6 +71,7 @@ const useStyles = themed((palette) => ({
         position: 'absolute',
         zIndex: 1,
         width: WIDTH,
+        maxHeight: `calc(100% - ${2 * MARGIN}px)`,
         paddingVertical: MARGIN,
         borderRadius: CORNER.group,
         borderWidth: 1,

@@ -11,7 +11,8 @@ export class App {
 
     control = (role, name) => this.page.getByRole(role, { name, exact: true });
 
-    button = (name) => this.control('button', name);
+    /** The Kind button's name ends with the current kind. */
+    button = (name) => this.control('button', name === 'Kind' ? /^Kind\b/ : name);
 
     field = (name) => this.control('textbox', name);
 

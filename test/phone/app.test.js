@@ -92,7 +92,7 @@ test('a locked note opens with its password after a relaunch', async () => {
 
 test('ticking a checklist item saves the ticked box', async () => {
     await createNote('- [ ] milk');
-    await chooseMenuItem('Kind', 'List');
+    await chooseMenuItem(/^Kind/, 'List');
     await dispatchEvent(await screen.findByRole('checkbox', { name: 'milk' }), 'press');
     await expectStored('- [x] milk');
 });

@@ -92,7 +92,10 @@ jest.mock('expo-screen-capture', () => {
     };
 });
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-clipboard', () => ({
+    setStringAsync: jest.fn(async () => true),
+    getStringAsync: jest.fn(async () => ''),
+}));
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
