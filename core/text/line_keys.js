@@ -1,6 +1,21 @@
-// The key row. Each takes a text and a selection, and gives `{ change, selection }` or null.
-import { replaceRange } from './change.js';
+// The key row. Each takes a text and a selection, and gives `{ change?, selection }` or null.
+import { caretAt, replaceRange } from './change.js';
 import { lineEnd, lineStart, wholeLines } from './lines.js';
+
+// An approximate grapheme cluster, since Hermes has no Intl.Segmenter: a flag, or a code point and what attaches to it.
+const GRAPHEME =
+    /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic}?)*/gu;
+const GRAPHEME_SEARCH_LENGTH = 256;
+
+export function moveCaretLeft(text, { start, end }) {
+    const graphemes = text.slice(Math.max(0, start - GRAPHEME_SEARCH_LENGTH), start).match(GRAPHEME);
+    return { selection: caretAt(start === end && graphemes ? start - graphemes.at(-1).length : start) };
+}
+
+export function moveCaretRight(text, { start, end }) {
+    const graphemes = text.slice(end, end + GRAPHEME_SEARCH_LENGTH).match(GRAPHEME);
+    return { selection: caretAt(start === end && graphemes ? end + graphemes[0].length : end) };
+}
 
 function shiftLines(text, selection, shift) {
     const range = wholeLines(text, selection);

@@ -7,7 +7,6 @@ function createPanel() {
     const panel = Object.assign(document.createElement('aside'), { textContent: 'On-screen keyboard' });
     panel.style.cssText = `position: fixed; inset: auto 0 0; height: ${KEYBOARD_HEIGHT}; display: grid;
         place-items: center; font: 14px system-ui; color: white; background: #444`;
-    panel.addEventListener('mousedown', (event) => event.preventDefault());
     return panel;
 }
 
@@ -29,6 +28,9 @@ export function createKeyboard(isSimulated) {
         else panel.remove();
     });
     for (const type of ['focusin', 'focusout']) document.addEventListener(type, () => setTimeout(updateVisibility));
+    document.addEventListener('mousedown', (event) => {
+        if (keyboard.isVisible && !event.target.matches('textarea, input')) event.preventDefault();
+    });
     // Removing the focused element fires no event.
     new MutationObserver(updateVisibility).observe(document.body, { childList: true, subtree: true });
     return keyboard;

@@ -1,4 +1,5 @@
 const NOTE_FIELD = 'textarea[aria-label^="Note text"]';
+const EDIT_BUTTONS = '[role=toolbar], [aria-label=Undo], [aria-label=Redo]';
 
 export const textViews = {
     readChangeEvent: ({ target }) => ({
@@ -16,7 +17,7 @@ export const textViews = {
 
 // On a phone, a tap on a button leaves the focus in the text field.
 document.addEventListener('mousedown', (event) => {
-    if (document.activeElement.matches(NOTE_FIELD) && event.target.closest('[role=button]')) event.preventDefault();
+    if (document.activeElement.matches(NOTE_FIELD) && event.target.closest(EDIT_BUTTONS)) event.preventDefault();
 });
 
 // The browser's undo stack knows nothing of the note's, so its shortcuts press the app's buttons.

@@ -1,8 +1,6 @@
-import { startTransition, useEffect, useState } from 'react';
-import { Text } from 'react-native';
-import { themed } from '../../contexts/palette_context.js';
+import Label from '../../components/label.js';
 import { plural } from '../../core/text/plural.js';
-import { GUTTER, TYPE } from '../../palette.js';
+import { useDeferredNoteValue } from './use_deferred_note_value.js';
 
 function getCounts({ buffer, kind }) {
     const { selectionCounts, counts } = buffer;
@@ -10,25 +8,15 @@ function getCounts({ buffer, kind }) {
 }
 
 function formatCounts({ characters, lines, words, isSelection, showWords }) {
-    const size = `${plural(characters, 'character')} · ${plural(lines, 'line')}`;
-    if (isSelection) return `${size} selected`;
-    return showWords ? `${size} · ${plural(words, 'word')}` : size;
+    const parts = [plural(characters, 'character'), plural(lines, 'line')];
+    if (showWords || isSelection) parts.push(plural(words, 'word'));
+    return parts.join(' · ') + (isSelection ? ' selected' : '');
 }
 
 export default function Counter({ note }) {
-    const styles = useStyles();
-    const [counts, setCounts] = useState(() => getCounts(note));
-
-    useEffect(() => {
-        // The transition keeps this render out of the frame that shows the keystroke.
-        const updateCounts = () => startTransition(() => setCounts(getCounts(note)));
-        updateCounts();
-        return note.subscribe(updateCounts);
-    }, [note]);
-
-    return <Text style={styles.counter}>{formatCounts(counts)}</Text>;
+    return (
+        <Label type="caption" tone="muted" numberOfLines={2}>
+            {formatCounts(useDeferredNoteValue(note, getCounts))}
+        </Label>
+    );
 }
-
-const useStyles = themed((palette) => ({
-    counter: { ...TYPE.detail, marginHorizontal: GUTTER, marginBottom: 8, color: palette.muted },
-}));

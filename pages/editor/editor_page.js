@@ -1,32 +1,67 @@
-import { useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/banner.js';
 import LockCover from '../../components/lock_cover.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
 import { KIND_VIEWS } from '../kind_views.js';
-import Counter from './counter.js';
+import CounterLine from './counter_line.js';
 import FindView from './find/find_view.js';
+import KeyRow from './key_row.js';
 import MergeNotice from './merge_notice.js';
+import MoreMenu from './more_menu.js';
+import { TextViewContext } from './text_view_context.js';
 import Toolbar from './toolbar.js';
 import TopBar from './top_bar.js';
 import { useNoteLifetime } from './use_note_lifetime.js';
+import { useToolbarActions } from './use_toolbar_actions.js';
 
-/** Nothing here follows the text. Each part observes only what it shows, so a keystroke renders the field and the counter. */
+/** Nothing here follows the text. Each part observes only what it shows. */
 export default function EditorPage({ route }) {
-    const { sessions } = useServices();
+    const { sessions, keyboard } = useServices();
     const actions = useNoteActions();
     const [note] = useState(() => sessions.get(route.params.id));
     const [isFinding, setFinding] = useState(false);
-    const { Bar, Body, fieldProps } = KIND_VIEWS[useObserved(note, ({ flags }) => flags.kind)];
+    const [isTyping, setTyping] = useState(false);
+    const textViewRef = useRef(null);
+    const textViewContext = useMemo(() => ({ textViewRef, setTyping }), []);
+    const view = KIND_VIEWS[useObserved(note, ({ flags }) => flags.kind)];
+    const showsText = useObserved(note, () => view.showsText?.(note) ?? true);
     const readOnly = useObserved(note, ({ flags }) => flags.readOnly ?? false);
+    const isKeyboardVisible = useObserved(keyboard, ({ isVisible }) => isVisible);
+    const shared = { note, actions, readOnly };
+    const toolbarActions = useToolbarActions(shared);
+    const { tools, ...otherToolbarActions } = toolbarActions;
+    const { Bar, Body, fieldProps } = view;
+    const hasTextKeys = isTyping && !readOnly;
     useNoteLifetime(note);
 
-    const shared = { note, actions, readOnly };
+    // Only a focused field has selection handles, so a match that Find leaves selected takes the focus.
+    const wasFinding = useRef(false);
+    useEffect(() => {
+        const hasMatch = wasFinding.current && !isFinding && note.selection.start < note.selection.end;
+        if (hasMatch) textViewRef.current?.focus();
+        wasFinding.current = isFinding;
+    }, [isFinding, note]);
+
+    function openFind() {
+        note.commitInput();
+        setFinding(true);
+    }
+
     return (
         <LockCover note={note}>
-            <TopBar {...shared} onFind={() => setFinding(true)} />
+            <TopBar {...shared}>
+                <MoreMenu
+                    {...shared}
+                    view={view}
+                    showsText={showsText && !isFinding}
+                    toolbarItems={isKeyboardVisible ? Object.values(otherToolbarActions) : []}
+                    onFind={openFind}
+                />
+            </TopBar>
+            {!isFinding && <CounterLine {...shared} view={view} showsText={showsText} />}
             {Bar && !isFinding && <Bar {...shared} />}
-            <Counter note={note} />
             {readOnly && (
                 <Banner
                     icon="pencil-off-outline"
@@ -35,12 +70,27 @@ export default function EditorPage({ route }) {
                 />
             )}
             <MergeNotice note={note} />
-            {isFinding ? (
-                <FindView {...shared} onClose={() => setFinding(false)} />
-            ) : (
-                <Body {...shared} fieldProps={fieldProps} />
+            <View style={styles.body}>
+                <View collapsable={false} aria-hidden={isFinding} style={[styles.body, isFinding && styles.covered]}>
+                    <TextViewContext value={textViewContext}>
+                        <Body {...shared} fieldProps={fieldProps} />
+                    </TextViewContext>
+                </View>
+                {isFinding && (
+                    <View style={StyleSheet.absoluteFill}>
+                        <FindView {...shared} onClose={() => setFinding(false)} />
+                    </View>
+                )}
+            </View>
+            {(isKeyboardVisible || hasTextKeys) && !isFinding && (
+                <KeyRow note={note} hasTextKeys={hasTextKeys} toolsAction={isKeyboardVisible && !readOnly && tools} />
             )}
-            <Toolbar {...shared} />
+            {!isKeyboardVisible && <Toolbar items={Object.values(toolbarActions)} />}
         </LockCover>
     );
 }
+
+const styles = StyleSheet.create({
+    body: { flex: 1 },
+    covered: { opacity: 0, pointerEvents: 'none' },
+});

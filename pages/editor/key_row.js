@@ -1,44 +1,64 @@
-import { View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import IconButton from '../../components/icon_button.js';
-import { useEditRunner } from '../../components/long_text.js';
+import { useOverlays } from '../../contexts/overlay_context.js';
 import { themed } from '../../contexts/palette_context.js';
-import { indent, moveLinesDown, moveLinesUp, outdent } from '../../core/text/line_keys.js';
+import {
+    indent,
+    moveCaretLeft,
+    moveCaretRight,
+    moveLinesDown,
+    moveLinesUp,
+    outdent,
+} from '../../core/text/line_keys.js';
 
-const KEYS = [
+const KEY_WIDTH = 44;
+
+const TEXT_KEYS = [
+    { label: 'Caret left', icon: 'chevron-left', plan: moveCaretLeft },
+    { label: 'Caret right', icon: 'chevron-right', plan: moveCaretRight },
     { label: 'Indent', icon: 'format-indent-increase', plan: indent },
     { label: 'Outdent', icon: 'format-indent-decrease', plan: outdent },
-    { label: 'Move line up', icon: 'arrow-up', plan: moveLinesUp },
-    { label: 'Move line down', icon: 'arrow-down', plan: moveLinesDown },
+    { label: 'Move line up', icon: 'transfer-up', plan: moveLinesUp },
+    { label: 'Move line down', icon: 'transfer-down', plan: moveLinesDown },
 ];
 
-const keepFocusInField = (event) => event.preventDefault();
-
-export default function KeyRow({ note, onHide }) {
+/** The row above the keyboard. `toolsAction` is given when the row stands in for the toolbar. */
+export default function KeyRow({ note, hasTextKeys, toolsAction }) {
     const styles = useStyles();
-    const runEdit = useEditRunner(note);
+    const { attempt } = useOverlays();
 
-    function applyKey(planEdit) {
-        const { change, selection } = planEdit(note.text, note.selection) ?? {};
-        note.edit(change, { selection });
+    function applyKey(planKey) {
+        const plan = planKey(note.text, note.selection);
+        if (plan?.change) note.edit(plan.change, { selection: plan.selection });
+        else if (plan) note.revealSelection(plan.selection);
     }
 
+    const renderKey = (label, icon, onPress) => (
+        <IconButton key={label} icon={icon} label={label} style={styles.key} onPress={onPress} />
+    );
     return (
-        <View style={styles.row} onMouseDown={keepFocusInField}>
-            {KEYS.map(({ label, icon, plan }) => (
-                <IconButton
-                    key={label}
-                    icon={icon}
-                    label={label}
-                    style={styles.key}
-                    onPress={() => runEdit(() => applyKey(plan))}
-                />
-            ))}
-            <IconButton icon="keyboard-close-outline" label="Hide keyboard" style={styles.key} onPress={onHide} />
+        <View role="toolbar" style={styles.row}>
+            <ScrollView
+                horizontal
+                keyboardShouldPersistTaps="always"
+                showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.textKeys}
+            >
+                {hasTextKeys &&
+                    TEXT_KEYS.map(({ label, icon, plan }) =>
+                        renderKey(label, icon, () => attempt(() => applyKey(plan))),
+                    )}
+            </ScrollView>
+            <View style={styles.row}>
+                {toolsAction && renderKey(toolsAction.title, toolsAction.icon, toolsAction.run)}
+                {renderKey('Hide keyboard', 'keyboard-close-outline', () => Keyboard.dismiss())}
+            </View>
         </View>
     );
 }
 
 const useStyles = themed((palette) => ({
     row: { flexDirection: 'row', backgroundColor: palette.card },
-    key: { flex: 1 },
+    textKeys: { flexGrow: 1 },
+    key: { flexGrow: 1, width: KEY_WIDTH },
 }));
