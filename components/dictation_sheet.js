@@ -8,6 +8,7 @@ import { getUserMessage } from '../core/errors.js';
 import { CORNER, ROW } from '../palette.js';
 import Announcement from './announcement.js';
 import Button from './button.js';
+import ConfirmDialog from './confirm_dialog.js';
 import Icon from './icon.js';
 import Label from './label.js';
 import Sheet from './sheet.js';
@@ -21,7 +22,7 @@ const PROBLEMS = {
     interrupted: 'Dictation was interrupted.',
 };
 
-/** Listens until it is stopped, interrupted or closed, then passes any words to `onWords`, once. */
+/** Listens until it is stopped or interrupted, then passes any words to `onWords`, once. Only Cancel discards them. */
 export default function DictationSheet({ onWords, onClose }) {
     const styles = useStyles();
     const services = useServices();
@@ -31,6 +32,7 @@ export default function DictationSheet({ onWords, onClose }) {
     const isForeground = useObserved(services.sessions, (sessions) => sessions.isForeground);
     const [transcript, setTranscript] = useState('');
     const [failure, setFailure] = useState(null);
+    const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
     const dictation = useRef(null);
     const scroller = useRef(null);
 
@@ -41,6 +43,7 @@ export default function DictationSheet({ onWords, onClose }) {
             if (problem) notify('Dictation was interrupted. Your words so far are kept.');
             onClose();
         } catch (error) {
+            services.diagnostics.recordError('dictation.insert', error);
             setFailure(getUserMessage(error));
         }
     });
@@ -55,8 +58,24 @@ export default function DictationSheet({ onWords, onClose }) {
         if (!isForeground && transcript) dictation.current.end();
     }, [isForeground, transcript]);
 
+    function discard() {
+        dictation.current.discard();
+        onClose();
+    }
+
+    if (isConfirmingDiscard) {
+        return (
+            <ConfirmDialog
+                title="Discard these words?"
+                message="What you dictated won’t be kept."
+                verb="Discard"
+                onClose={(isConfirmed) => (isConfirmed ? discard() : setConfirmingDiscard(false))}
+            />
+        );
+    }
+
     return (
-        <Sheet title="Dictation" onDismiss={onClose}>
+        <Sheet title="Dictation" onDismiss={() => (transcript ? setConfirmingDiscard(true) : discard())}>
             <View style={styles.status}>
                 <Icon name={failure ? 'microphone-off' : 'microphone'} tone={failure ? 'danger' : 'accent'} />
                 <Announcement

@@ -1,43 +1,49 @@
-import { cleanText } from '../text/paste.js';
-import { joinPhrases } from '../text/spoken.js';
+import { Transcript } from './transcript.js';
 
-const LAST_WORD_MS = 2000;
+const STOP_TIMEOUT_MS = 2000;
 
 /**
- * Listens through the device's `speech`. `onText` gets the transcript so far, and `onEnd` is called exactly once
- * with `{ text, problem }`, however listening ends. Returns `stop`, which lets the last phrase finish, and `end`.
+ * Listens through the device's `speech`. `onText` gets the transcript so far, and `onEnd` is called exactly once with
+ * `{ text, problem }`, however listening ends. Returns `stop`, which lets the last phrase finish, `end`, which doesn't,
+ * and `discard`, which ends with no text.
  */
-export function startDictation({ speech, clock }, { onText, onEnd }) {
-    let finished = '';
-    let partial = '';
-    let ended = false;
-    let cancelTimer = null;
-    const transcript = () => cleanText(joinPhrases(finished, partial));
-    const finish = (problem) => {
-        if (ended) return;
-        ended = true;
-        cancelTimer?.();
-        onEnd({ text: transcript(), problem });
-    };
-    const listening = speech.listen({
-        onResult({ text, isFinal }) {
-            if (ended) return;
-            if (isFinal) finished = joinPhrases(finished, text.trim() || partial);
-            partial = isFinal ? '' : text || partial;
-            onText(transcript());
+export function startDictation({ speech, clock, diagnostics }, { onText, onEnd }) {
+    const transcript = new Transcript();
+    let hasEnded = false;
+    let cancelTimeout = null;
+
+    function finish(outcome) {
+        if (hasEnded) return;
+        hasEnded = true;
+        cancelTimeout?.();
+        onEnd(outcome);
+    }
+
+    const recognition = speech.listen({
+        onResult(result) {
+            if (hasEnded) return;
+            transcript.addResult(result, clock.elapsed());
+            onText(transcript.text);
         },
-        onEnd: finish,
+        onEnd(problem, error) {
+            if (error) diagnostics.recordError('dictation', error);
+            finish({ text: transcript.text, problem });
+        },
     });
-    const end = () => {
-        if (ended) return;
-        finish();
-        listening.abort();
-    };
+
+    function abortWithText(text) {
+        if (hasEnded) return;
+        finish({ text, problem: null });
+        recognition.abort();
+    }
+
+    const end = () => abortWithText(transcript.text);
     return {
         end,
+        discard: () => abortWithText(''),
         stop() {
-            cancelTimer ??= clock.after(LAST_WORD_MS, end);
-            listening.stop();
+            cancelTimeout ??= clock.after(STOP_TIMEOUT_MS, end);
+            recognition.stop();
         },
     };
 }

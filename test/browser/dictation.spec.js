@@ -28,9 +28,26 @@ test('a transcript is inserted at the caret as one undo step', async ({ app, pag
     await app.reads('leftright');
 });
 
-test('dismissing the sheet commits the transcript so far', async ({ app, page }) => {
-    await dictateBetweenWords(app);
-    await app.sees(/^This is/);
-    await page.keyboard.press('Escape');
-    await app.reads(/^left This is.* right$/);
+test.describe('cancelling with a transcript', () => {
+    test.beforeEach(async ({ app }) => {
+        await dictateBetweenWords(app);
+        await app.sees(/^This is/);
+        await app.press('Cancel');
+        await app.sees('Discard these words?');
+    });
+
+    test('discards it once confirmed', async ({ app }) => {
+        await app.press('Discard');
+        await app.reads('leftright');
+    });
+
+    test('goes on listening if declined', async ({ app }) => {
+        await app.press('Cancel', 'Stop');
+        await app.reads(/^left This is.* right$/);
+    });
+
+    test('commits it if the app is backgrounded before the answer', async ({ app }) => {
+        await app.setForeground(false);
+        await app.reads(/^left This is.* right$/);
+    });
 });
