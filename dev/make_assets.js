@@ -24,4 +24,9 @@ for (const [name, width, background] of [
     await page.setContent(`<body style="${centred}"><div style="width:${width}px">${leaf}</div></body>`);
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: background === 'transparent' });
 }
+
+// Expo would otherwise generate a favicon on demand, and keeps an empty one in its cache if it is killed meanwhile.
+await page.setViewportSize({ width: 48, height: 48 });
+await page.setContent(`<body style="margin:0;overflow:hidden">${leaf}</body>`);
+await writeFile('dev/public/favicon.ico', await page.screenshot({ omitBackground: true }));
 await browser.close();
