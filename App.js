@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import monoFont from './assets/fonts/jetbrains_mono_plain.ttf';
+import TapGuardHost from './components/tap_guard_host.js';
 import { ServicesContext, useObserved } from './contexts/services_context.js';
 import { Launcher } from './core/launcher.js';
 import LaunchPage from './pages/launch/launch_page.js';
@@ -30,15 +31,17 @@ function App({ launcher }) {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
                     <ServicesContext value={services ?? launcher.device}>
-                        {services && (fontsLoaded || fontError) ? (
-                            <PageStack />
-                        ) : (
-                            <LaunchPage
-                                error={error}
-                                migrationProgress={migrationProgress}
-                                onRetry={() => launcher.start()}
-                            />
-                        )}
+                        <TapGuardHost>
+                            {services && (fontsLoaded || fontError) ? (
+                                <PageStack />
+                            ) : (
+                                <LaunchPage
+                                    error={error}
+                                    migrationProgress={migrationProgress}
+                                    onRetry={() => launcher.start()}
+                                />
+                            )}
+                        </TapGuardHost>
                     </ServicesContext>
                 </KeyboardProvider>
             </SafeAreaProvider>

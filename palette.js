@@ -46,8 +46,6 @@ export const TARGET = 48;
 export const CORNER = { control: 8, group: 12, card: 16 };
 export const COLUMN = { width: '100%', maxWidth: 760, alignSelf: 'center' };
 export const ROW = { flexDirection: 'row', alignItems: 'center' };
-/** For text fields, whose caret shows that they have focus. */
-export const NO_RING = { outlineStyle: 'solid', outlineWidth: 0 };
 export const MONO = 'JetBrainsMonoPlain';
 
 export const TYPE = {

@@ -6,7 +6,7 @@ import Touchable from './touchable.js';
 
 export default function ActionRow({ icon, title, tone, ...props }) {
     return (
-        <Touchable aria-label={title} style={styles.row} {...props}>
+        <Touchable singleTap aria-label={title} style={styles.row} {...props}>
             <Icon name={icon} tone={tone} />
             <Label tone={tone} style={styles.title}>
                 {title}

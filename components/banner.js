@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { themed } from '../contexts/palette_context.js';
+import { useAnnouncement } from '../contexts/use_announcement.js';
 import { CORNER, GUTTER, ROW, TARGET } from '../palette.js';
 import Icon from './icon.js';
 import Label from './label.js';
@@ -9,8 +10,9 @@ import Touchable from './touchable.js';
 export default function Banner({ icon, tone = 'accent', message, detail, actions, onPress }) {
     const styles = useStyles();
     const Frame = onPress ? Touchable : View;
+    useAnnouncement(!onPress && [message, detail].filter(Boolean).join(' '));
     return (
-        <Frame style={styles.banner} {...(onPress ? { onPress } : { role: 'status', 'aria-live': 'polite' })}>
+        <Frame style={styles.banner} {...(onPress ? { onPress, singleTap: true } : { role: 'status' })}>
             <View style={styles.row}>
                 <Icon name={icon} tone={tone} size={20} />
                 <View style={styles.words}>
@@ -25,7 +27,7 @@ export default function Banner({ icon, tone = 'accent', message, detail, actions
             {actions && (
                 <View style={styles.actions}>
                     {actions.map(({ title, run }) => (
-                        <Touchable key={title} style={styles.action} onPress={run}>
+                        <Touchable key={title} singleTap style={styles.action} onPress={run}>
                             <Label type="detail" tone="accent" style={styles.actionTitle}>
                                 {title}
                             </Label>

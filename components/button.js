@@ -1,28 +1,24 @@
-import { ActivityIndicator } from 'react-native';
-import { themed, usePalette } from '../contexts/palette_context.js';
+import { themed } from '../contexts/palette_context.js';
 import { CORNER, GUTTER, ROW, TARGET } from '../palette.js';
 import Icon from './icon.js';
 import Label from './label.js';
+import Spinner from './spinner.js';
 import Touchable from './touchable.js';
 
-/** `look` is 'main', 'quiet' or 'danger'. */
+/** `look` is 'main', 'quiet' or 'danger'. A button meant for repeated taps needs `singleTap={false}`. */
 export default function Button({ title, icon, look = 'main', busy = false, style, onPress, ...props }) {
     const styles = useStyles();
-    const palette = usePalette();
     const tone = look === 'quiet' ? 'ink' : 'onButton';
     return (
         <Touchable
+            singleTap
             aria-label={title}
             aria-busy={busy}
             style={[styles.button, styles[look], style]}
             onPress={() => busy || onPress()}
             {...props}
         >
-            {busy ? (
-                <ActivityIndicator aria-hidden color={palette[tone]} />
-            ) : (
-                icon && <Icon name={icon} tone={tone} size={20} />
-            )}
+            {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
             <Label type="title" tone={tone} style={styles.title}>
                 {title}
             </Label>

@@ -7,7 +7,7 @@ export default function EmptyState({ icon, title, detail, children }) {
     return (
         <View style={styles.state}>
             <Icon name={icon} tone="muted" size={48} />
-            <Label role="heading" aria-level={2} type="header" style={styles.centred}>
+            <Label role="heading" type="header" style={styles.centred}>
                 {title}
             </Label>
             {detail && (

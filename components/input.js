@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 import { themed, usePalette } from '../contexts/palette_context.js';
-import { NO_RING, TARGET } from '../palette.js';
+import { TARGET } from '../palette.js';
 
 /** For fields where each character counts. */
 export const EXACT_TYPING = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
@@ -23,5 +23,5 @@ export default function Input({ style, ...props }) {
 }
 
 const useStyles = themed((palette) => ({
-    input: { ...NO_RING, minWidth: 0, minHeight: TARGET, fontSize: 16, color: palette.ink },
+    input: { minWidth: 0, minHeight: TARGET, fontSize: 16, color: palette.ink },
 }));

@@ -4,5 +4,12 @@ import { FlashList } from '@shopify/flash-list';
 const FOLLOW_THE_TOP = { disabled: true };
 
 export default function List(props) {
-    return <FlashList maintainVisibleContentPosition={FOLLOW_THE_TOP} keyboardShouldPersistTaps="handled" {...props} />;
+    return (
+        <FlashList
+            testID="list"
+            maintainVisibleContentPosition={FOLLOW_THE_TOP}
+            keyboardShouldPersistTaps="handled"
+            {...props}
+        />
+    );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useObserved, useServices } from '../contexts/services_context.js';
 import EmptyState from './empty_state.js';
+import Layer from './layer.js';
 
 /** Hides a locked note while the app is not in front, and for good once the note has locked again. */
 export default function LockCover({ note, children }) {
@@ -9,14 +10,21 @@ export default function LockCover({ note, children }) {
     const isClosed = useObserved(note, ({ closed }) => closed !== null);
     const isCovered = isLocked && (isClosed || !isForeground);
     return (
-        <>
-            <View style={isCovered ? styles.hidden : styles.shown}>{!(isLocked && isClosed) && children}</View>
-            {isCovered && <EmptyState icon="lock" title="Locked note" />}
-        </>
+        <View style={styles.fill}>
+            <Layer isCovered={isCovered} style={[styles.fill, isCovered && styles.invisible]}>
+                {!(isLocked && isClosed) && children}
+            </Layer>
+            {isCovered && (
+                <View collapsable={false} style={StyleSheet.absoluteFill}>
+                    <EmptyState icon="lock" title="Locked note" />
+                </View>
+            )}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    shown: { flex: 1 },
-    hidden: { display: 'none' },
+    fill: { flex: 1 },
+    // `display: 'none'` would destroy the native text field, with its caret and scroll offset.
+    invisible: { opacity: 0 },
 });

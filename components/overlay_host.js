@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { OverlayContext } from '../contexts/overlay_context.js';
 import { useServices } from '../contexts/services_context.js';
 import { getUserMessage } from '../core/errors.js';
+import Layer from './layer.js';
 import Toast from './toast.js';
 
 /** Draws sheets, dialogs and notices over the app. Only the top layer can be reached or read out. */
@@ -51,21 +52,22 @@ export default function OverlayHost({ children }) {
     }, [layers]);
 
     const shown = layers.filter((layer) => !layer.closed);
-    const covered = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered, style: StyleSheet.absoluteFill });
-    const giveUp = (onClose) => (error) => {
+    const createErrorHandler = (onClose) => (error) => {
         diagnostics.recordError('sheet.render', error);
         onClose();
         overlays.notify(getUserMessage(error));
     };
     return (
         <OverlayContext value={overlays}>
-            <View {...covered(shown.length > 0)}>{children}</View>
+            <Layer isCovered={shown.length > 0} style={StyleSheet.absoluteFill}>
+                {children}
+            </Layer>
             {shown.map(({ key, Content, props, onClose }, index) => (
-                <View key={key} {...covered(index < shown.length - 1)}>
-                    <ErrorBoundary fallback={null} onError={giveUp(onClose)}>
+                <Layer key={key} isCovered={index < shown.length - 1} style={StyleSheet.absoluteFill}>
+                    <ErrorBoundary fallback={null} onError={createErrorHandler(onClose)}>
                         <Content {...props} onClose={onClose} />
                     </ErrorBoundary>
-                </View>
+                </Layer>
             ))}
             {toast && <Toast key={toast.key} message={toast.message} action={toast.action} />}
         </OverlayContext>

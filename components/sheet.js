@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
     Easing,
@@ -11,9 +11,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../contexts/palette_context.js';
 import { useServices } from '../contexts/services_context.js';
-import { CORNER, GUTTER, NO_RING, ROW } from '../palette.js';
+import { CORNER, GUTTER, ROW } from '../palette.js';
 import IconButton from './icon_button.js';
 import Label from './label.js';
+import Touchable from './touchable.js';
 
 /**
  * A panel on a dimmed page. It rises from the bottom, or with `centred` is a dialog. With `compact` it takes at most
@@ -44,7 +45,13 @@ export default function Sheet({
 
     return (
         <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, !compact && styles.dimmed]}>
-            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onDismiss()} />
+            <Touchable
+                singleTap
+                aria-hidden
+                focusable={false}
+                style={StyleSheet.absoluteFill}
+                onPress={() => onDismiss()}
+            />
             <View style={[centred ? styles.middle : styles.bottom, { marginTop: insets.top + GUTTER }]}>
                 <Animated.View
                     role="dialog"
@@ -54,11 +61,13 @@ export default function Sheet({
                     onAccessibilityEscape={() => onDismiss()}
                 >
                     <View style={styles.header}>
-                        <Label ref={heading} tabIndex={-1} role="heading" type="header" style={styles.title}>
+                        <Label ref={heading} role="heading" type="header" style={styles.title}>
                             {title}
                         </Label>
                         {headerActions}
-                        {!centred && <IconButton icon="close" label={closeLabel} onPress={() => onDismiss()} />}
+                        {!centred && (
+                            <IconButton singleTap icon="close" label={closeLabel} onPress={() => onDismiss()} />
+                        )}
                     </View>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
@@ -91,7 +100,7 @@ const useStyles = themed((palette) => {
             borderColor: palette.rule,
         },
         header: { ...ROW, minHeight: 56, paddingTop: 8, paddingStart: GUTTER, paddingEnd: 4 },
-        title: { ...NO_RING, flex: 1 },
+        title: { flex: 1 },
         content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
     };
 });

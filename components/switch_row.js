@@ -1,22 +1,22 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { usePalette } from '../contexts/palette_context.js';
 import { ROW, TARGET } from '../palette.js';
 import Label from './label.js';
+import Touchable from './touchable.js';
 
 export default function SwitchRow({ label, value, disabled, onChange, style }) {
     const palette = usePalette();
     return (
         <View style={[styles.row, style]}>
-            <Pressable aria-hidden tabIndex={-1} style={styles.label} onPress={() => disabled || onChange(!value)}>
+            <Touchable aria-hidden focusable={false} style={styles.label} onPress={() => disabled || onChange(!value)}>
                 <Label>{label}</Label>
-            </Pressable>
+            </Touchable>
             <Switch
-                aria-label={label}
+                accessibilityLabel={label}
                 value={value}
                 disabled={disabled}
                 trackColor={{ false: palette.outline, true: palette.button }}
                 thumbColor={palette.onButton}
-                activeThumbColor={palette.onButton}
                 onValueChange={onChange}
             />
         </View>

@@ -36,7 +36,7 @@ export default function Toast({ message, action }) {
                 <View style={styles.toast}>
                     <Announcement message={message} tone="page" style={styles.message} />
                     {action && (
-                        <Touchable aria-label={action.title} style={styles.action} onPress={runAction}>
+                        <Touchable singleTap aria-label={action.title} style={styles.action} onPress={runAction}>
                             <Label type="title" tone="inverseAccent">
                                 {action.title}
                             </Label>

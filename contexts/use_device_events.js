@@ -7,10 +7,13 @@ export function useDeviceEvents() {
     const { sessions, sync, network } = useServices();
 
     useEffect(() => {
-        const subscription = AppState.addEventListener('change', (state) => {
+        function applyAppState(state) {
             sessions.setAppState(state);
             if (state !== 'inactive') sync.setForeground(state === 'active');
-        });
+        }
+        // The services outlive an Android Activity, and the next one can resume before this component mounts.
+        if (AppState.currentState === 'active' && !sessions.isForeground) applyAppState('active');
+        const subscription = AppState.addEventListener('change', applyAppState);
         return () => subscription.remove();
     }, [sessions, sync]);
 

@@ -1,14 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import OverlayHost from '../components/overlay_host.js';
 import PageGuard from '../components/page_guard.js';
 import { PaletteContext } from '../contexts/palette_context.js';
-import { usePreference, useServices } from '../contexts/services_context.js';
+import { useActivePalette } from '../contexts/use_active_palette.js';
 import { useDeviceEvents } from '../contexts/use_device_events.js';
-import { PALETTES } from '../palette.js';
 import EditorPage from './editor/editor_page.js';
 import HistoryPage from './history/history_page.js';
 import HomePage from './home/home_page.js';
@@ -22,22 +20,18 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, detachPrevi
 const guard = ({ children }) => <PageGuard>{children}</PageGuard>;
 
 export default function PageStack() {
-    const { system } = useServices();
-    const dark = usePreference('dark');
-    const palette = dark ? PALETTES.dark : PALETTES.light;
+    const palette = useActivePalette();
+    const dark = palette.scheme === 'dark';
     const isStill = useReducedMotion();
     const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: palette.page } };
 
     useDeviceEvents();
-    useEffect(() => {
-        system.setScheme(palette.scheme);
-    }, [system, palette]);
 
     return (
         <PaletteContext value={palette}>
             <StatusBar style={dark ? 'light' : 'dark'} />
             <OverlayHost>
-                <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+                <NavigationContainer theme={theme}>
                     <Stack.Navigator
                         screenLayout={guard}
                         screenOptions={{ ...SCREEN_OPTIONS, ...(isStill && { animation: 'none' }) }}

@@ -56,5 +56,5 @@ export const screenGuard = {
 export const system = {
     vibrate: () => navigator.vibrate?.(150),
     openSettings: async () => window.alert('On a phone this opens Bareleaf’s page in the system settings.'),
-    setScheme: (scheme) => document.documentElement.style.setProperty('color-scheme', scheme),
+    setScheme: (scheme) => document.documentElement.style.setProperty('color-scheme', scheme ?? 'light dark'),
 };

@@ -2,10 +2,13 @@
 export const focus = {
     setAside() {
         const element = document.activeElement;
-        return () => element.focus({ preventScroll: true });
+        // The element is inert until the observer in keyboard_access.js has run.
+        return () => queueMicrotask(() => element.focus({ preventScroll: true }));
     },
-    enter: (view) =>
-        view.closest('[aria-modal]').contains(document.activeElement) || view.focus({ preventScroll: true }),
+    enter(view) {
+        view.tabIndex = -1;
+        if (!view.closest('[aria-modal]').contains(document.activeElement)) view.focus({ preventScroll: true });
+    },
     onBack(handle) {
         backHandlers.push(handle);
         return () => backHandlers.splice(backHandlers.indexOf(handle), 1);

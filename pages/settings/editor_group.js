@@ -1,6 +1,6 @@
 import Label from '../../components/label.js';
 import SwitchRow from '../../components/switch_row.js';
-import { themed } from '../../contexts/palette_context.js';
+import { themed, usePalette } from '../../contexts/palette_context.js';
 import { usePreference, useServices, useWritingStyle } from '../../contexts/services_context.js';
 import { FONT_SIZES, VERSIONS_KEPT } from '../../core/storage/preferences.js';
 import { CORNER } from '../../palette.js';
@@ -11,7 +11,8 @@ export default function EditorGroup() {
     const styles = useStyles();
     const writing = useWritingStyle();
     const { preferences } = useServices();
-    const isDark = usePreference('dark');
+    const isDark = usePalette().scheme === 'dark';
+    const followsSystemTheme = usePreference('followSystemTheme');
     return (
         <Group title="Editor">
             <NumberSetting name="fontSize" label="Font size" unit=" pt" {...FONT_SIZES} />
@@ -20,7 +21,16 @@ export default function EditorGroup() {
             <Label type="detail" tone="muted">
                 For each note. A lower number applies when a note next saves a version.
             </Label>
-            <SwitchRow label="Dark theme" value={isDark} onChange={(dark) => preferences.set({ dark })} />
+            <SwitchRow
+                label="Dark theme"
+                value={isDark}
+                onChange={(dark) => preferences.set({ dark, followSystemTheme: false })}
+            />
+            <SwitchRow
+                label="Follow system theme"
+                value={followsSystemTheme}
+                onChange={(followSystemTheme) => preferences.set({ followSystemTheme })}
+            />
         </Group>
     );
 }

@@ -6,7 +6,7 @@ import { CORNER, GUTTER } from '../../palette.js';
 export default function Group({ title, footnote, children }) {
     return (
         <View style={useStyles().group}>
-            <Label role="heading" aria-level={2} type="title" tone="heading">
+            <Label role="heading" type="title" tone="heading">
                 {title}
             </Label>
             {children}

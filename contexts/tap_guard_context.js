@@ -1,0 +1,5 @@
+import { createContext, use } from 'react';
+
+export const TapGuardContext = createContext(null);
+
+export const useTapGuard = () => use(TapGuardContext);
