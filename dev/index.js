@@ -6,6 +6,7 @@ import { withDemoNotes } from './demo.js';
 import './preview.css';
 import { clipboard, crypto, files, network, screenGuard, shareText, system } from './stand_ins/browser.js';
 import { focus } from './stand_ins/focus.js';
+import './stand_ins/growing_fields.js';
 import { createKeyboard } from './stand_ins/keyboard.js';
 import './stand_ins/keyboard_access.js';
 import { readRegionSettings } from './stand_ins/locale.js';

@@ -1,6 +1,6 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
-import { subtle } from 'react-native-quick-crypto';
+import { bufferToString, subtle } from 'react-native-quick-crypto';
 
 export const crypto = {
     subtle,
@@ -9,4 +9,6 @@ export const crypto = {
     randomId: randomUUID,
     toBase64: fromByteArray,
     fromBase64: toByteArray,
+    // Native, and it keeps a leading U+FEFF. Expo's TextDecoder is written in JavaScript.
+    decodeUtf8: (arrayBuffer) => bufferToString(arrayBuffer, 'utf8'),
 };

@@ -7,6 +7,7 @@ export const crypto = {
     randomId: () => window.crypto.randomUUID(),
     toBase64: base64.encode,
     fromBase64: base64.decode,
+    decodeUtf8: (arrayBuffer) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(arrayBuffer),
 };
 
 export const clipboard = {

@@ -26,7 +26,7 @@ jest.mock('react-native-quick-crypto', () => {
             }
         };
     }
-    return { subtle };
+    return { subtle, bufferToString: (arrayBuffer, encoding) => Buffer.from(arrayBuffer).toString(encoding) };
 });
 
 jest.mock('react-native-quick-base64', () => ({
