@@ -1,92 +1,132 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { themed } from '../contexts/palette_context.js';
+import { useMemo, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useServices } from '../contexts/services_context.js';
-import { dayOf, formatDay, monthOf, shiftMonth, weeksOf } from '../core/kinds/journal.js';
-import { CORNER, ROW, TARGET } from '../palette.js';
+import { useDates } from '../contexts/use_dates.js';
+import { monthOf, quartersOf, shiftMonth, weeksOf } from '../core/kinds/journal.js';
+import { ROW, TARGET } from '../palette.js';
+import CalendarCell, { MAX_CALENDAR_FONT_SCALE } from './calendar_cell.js';
+import Icon from './icon.js';
 import IconButton from './icon_button.js';
 import Label from './label.js';
 import Touchable from './touchable.js';
 
-/** A month at a time, with a dot on each day that one of `entries` is dated. */
+const WEEKDAY_ROW_HEIGHT = 24;
+
+/**
+ * A month's days or, after a tap on its title, a year's months, with a dot wherever one of `entries` is dated.
+ * Its height never changes, so the arrows stay under the finger in a sheet.
+ */
 export default function MonthCalendar({ entries, selected, onSelect }) {
-    const styles = useStyles();
-    const { clock, weekStart } = useServices();
-    const today = dayOf(clock.now());
+    const { weekStart } = useServices();
+    const { today, formatDay } = useDates();
     const [month, setMonth] = useState(monthOf(selected ?? today));
-    const written = new Set(entries.map((card) => card.entryDate));
-    const weeks = weeksOf(month, weekStart);
+    const [showsYear, setShowsYear] = useState(false);
+    const writtenDaysAndMonths = useMemo(
+        () => new Set(entries.flatMap(({ entryDate }) => [entryDate, monthOf(entryDate)])),
+        [entries],
+    );
+    const unit = showsYear ? 'year' : 'month';
+    const formatTitle = (shownMonth) => (showsYear ? shownMonth.slice(0, 4) : formatDay(shownMonth, 'monthAndYear'));
+
+    function step(direction) {
+        const nextMonth = shiftMonth(month, direction * (showsYear ? 12 : 1));
+        setMonth(nextMonth);
+        AccessibilityInfo.announceForAccessibility(formatTitle(nextMonth));
+    }
+
+    function chooseMonth(chosenMonth) {
+        setMonth(chosenMonth);
+        setShowsYear(false);
+    }
+
+    const renderMonth = (each) => (
+        <CalendarCell
+            key={each}
+            title={formatDay(each, 'month')}
+            name={formatDay(each, 'monthAndYear')}
+            hasEntries={writtenDaysAndMonths.has(each)}
+            isCurrent={each === monthOf(today)}
+            isSelected={selected?.startsWith(each)}
+            onPress={() => chooseMonth(each)}
+        />
+    );
 
     const renderDay = (day, column) =>
         day ? (
-            <Touchable
+            <CalendarCell
                 key={day}
-                aria-label={
-                    formatDay(day, 'EEEE, d MMMM yyyy') +
-                    (written.has(day) ? ', has entries' : '') +
-                    (day === selected ? ', selected' : '')
-                }
-                style={[styles.day, day === today && styles.today, day === selected && styles.selected]}
+                title={Number(day.slice(8))}
+                name={formatDay(day, 'full')}
+                hasEntries={writtenDaysAndMonths.has(day)}
+                isCurrent={day === today}
+                isSelected={day === selected}
                 onPress={() => onSelect(day)}
-            >
-                <Label type="detail" tone={day === selected ? 'onButton' : 'ink'} maxFontSizeMultiplier={1.6}>
-                    {Number(day.slice(8))}
-                </Label>
-                <View
-                    style={[
-                        styles.dot,
-                        written.has(day) && (day === selected ? styles.writtenSelected : styles.written),
-                    ]}
-                />
-            </Touchable>
+            />
         ) : (
-            <View key={column} style={styles.day} />
+            <View key={column} style={styles.blank} />
         );
 
+    const renderWeekday = (day) => (
+        <Label
+            key={day}
+            type="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+            style={styles.weekday}
+        >
+            {formatDay(day, 'weekday')}
+        </Label>
+    );
+
+    const gridRows = showsYear ? quartersOf(month) : weeksOf(month, weekStart);
     return (
         <View>
-            <View style={styles.row}>
-                <IconButton
-                    icon="chevron-left"
-                    label="Previous month"
-                    onPress={() => setMonth(shiftMonth(month, -1))}
-                />
-                <Label aria-live="polite" type="title" style={styles.centred}>
-                    {formatDay(month, 'MMMM yyyy')}
-                </Label>
-                <IconButton icon="chevron-right" label="Next month" onPress={() => setMonth(shiftMonth(month, 1))} />
-            </View>
-            <View aria-hidden style={styles.row}>
-                {weeks[1].map((day) => (
-                    <Label key={day} type="caption" tone="muted" maxFontSizeMultiplier={1.6} style={styles.centred}>
-                        {formatDay(day, 'EEEEEE')}
+            <View style={styles.header}>
+                <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={() => step(-1)} />
+                <Touchable
+                    aria-label={formatTitle(month)}
+                    aria-expanded={showsYear}
+                    accessibilityHint="Chooses a month and a year"
+                    style={styles.title}
+                    onPress={() => setShowsYear(!showsYear)}
+                >
+                    <Label
+                        type="title"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+                        style={styles.titleText}
+                    >
+                        {formatTitle(month)}
                     </Label>
+                    <Icon name={showsYear ? 'menu-up' : 'menu-down'} size={20} />
+                </Touchable>
+                <IconButton icon="chevron-right" label={`Next ${unit}`} onPress={() => step(1)} />
+            </View>
+            <View style={styles.grid}>
+                {!showsYear && (
+                    <View aria-hidden style={styles.weekdays}>
+                        {gridRows[1].map(renderWeekday)}
+                    </View>
+                )}
+                {gridRows.map((cells, index) => (
+                    <View key={index} style={styles.gridRow}>
+                        {cells.map(showsYear ? renderMonth : renderDay)}
+                    </View>
                 ))}
             </View>
-            {weeks.map((week, index) => (
-                <View key={index} style={styles.row}>
-                    {week.map(renderDay)}
-                </View>
-            ))}
         </View>
     );
 }
 
-const useStyles = themed((palette) => ({
-    row: ROW,
-    centred: { flex: 1, textAlign: 'center' },
-    day: {
-        flex: 1,
-        minHeight: TARGET,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: CORNER.control,
-        borderWidth: 1,
-        borderColor: 'transparent',
-    },
-    today: { borderColor: palette.outline },
-    selected: { backgroundColor: palette.button, borderColor: palette.button },
-    dot: { width: 6, height: 6, borderRadius: 3 },
-    written: { backgroundColor: palette.accent },
-    writtenSelected: { backgroundColor: palette.onButton },
-}));
+const styles = StyleSheet.create({
+    header: ROW,
+    title: { ...ROW, flex: 1, justifyContent: 'center', minHeight: TARGET },
+    titleText: { flexShrink: 1 },
+    grid: { height: WEEKDAY_ROW_HEIGHT + 6 * TARGET },
+    weekdays: { ...ROW, height: WEEKDAY_ROW_HEIGHT },
+    weekday: { flex: 1, textAlign: 'center' },
+    gridRow: { flex: 1, flexDirection: 'row' },
+    // It has a cell's border, so that it has a cell's width.
+    blank: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
+});

@@ -1,18 +1,27 @@
 import { EXACT_TYPING } from '../components/input.js';
-import { insertTime } from '../core/kinds/journal.js';
-import ListBody from './editor/checklist/list_body.js';
+import ListBody, { showsListText } from './editor/checklist/list_body.js';
+import ListViewTabs from './editor/checklist/list_view_tabs.js';
 import EntryDateBar from './editor/entry_date_bar.js';
+import { createInsertSnippetItem, createInsertTimeItem } from './editor/insert_menu_items.js';
 import LabelSwitch from './editor/label_switch.js';
 import TextBody from './editor/text_body.js';
 import CopySnippetButton from './home/copy_snippet_button.js';
 import JournalTimeline from './home/journal_timeline.js';
 import NoteList from './home/note_list.js';
+import SnippetList from './home/snippet_list.js';
 
 /**
- * How each kind looks. At home, `Collection` fills its tile and `RowAction` stands in its rows.
- * In the editor, `Bar` stands above `Body`, whose field takes `fieldProps`, and `menu` adds to More.
+ * How each kind looks. At home, `Collection` fills its tile, a `RowAction` stands before a compact row, and
+ * `getNewNoteFlags` gives the flags of a new note. In the editor, `ViewTabs` ends the counter line, `Bar` stands above
+ * `Body`, whose field takes `fieldProps`, `showsText` says whether that field is shown, and `menu` adds to More.
  */
-const PLAIN = { Collection: NoteList, Body: TextBody, menu: () => [] };
+const PLAIN = {
+    Collection: NoteList,
+    getNewNoteFlags: () => ({}),
+    Body: TextBody,
+    showsText: () => true,
+    menu: (note, context) => [createInsertSnippetItem(note, context)],
+};
 
 export const KIND_VIEWS = {
     draft: {
@@ -29,7 +38,9 @@ export const KIND_VIEWS = {
         tile: 'Lists',
         icon: 'format-list-checks',
         empty: { title: 'No lists yet', detail: 'A list is plain text that you can tick off.' },
+        ViewTabs: ListViewTabs,
         Body: ListBody,
+        showsText: showsListText,
         fieldProps: { placeholder: '- [ ] first item' },
     },
     snippet: {
@@ -38,7 +49,9 @@ export const KIND_VIEWS = {
         tile: 'Snippets',
         icon: 'code-braces',
         empty: { title: 'No snippets yet', detail: 'A snippet keeps its exact characters, and copies with one tap.' },
+        Collection: SnippetList,
         RowAction: CopySnippetButton,
+        getNewNoteFlags: ({ firstLineIsLabel }) => (firstLineIsLabel ? { firstLineIsLabel } : {}),
         Bar: LabelSwitch,
         fieldProps: { ...EXACT_TYPING, placeholder: 'Type or paste' },
     },
@@ -54,9 +67,7 @@ export const KIND_VIEWS = {
         Collection: JournalTimeline,
         Bar: EntryDateBar,
         fieldProps: { placeholder: 'What happened?' },
-        menu: (note, { clock }) => [
-            { title: 'Insert time', run: () => note.edit(insertTime(note.text, note.selection, clock.now())) },
-        ],
+        menu: (note, context) => [createInsertTimeItem(note, context), ...PLAIN.menu(note, context)],
     },
 };
 

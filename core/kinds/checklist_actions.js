@@ -1,7 +1,8 @@
 // The actions that only a list has. They have the shape of line tools, and run through `OpenNote.runTool`.
 import { isBlank, reworkLines } from '../text/lines.js';
 import { plural } from '../text/plural.js';
-import { asItem, isBlankRow, isBulleted, progressOf, readChecklist, readRow, setDone } from './checklist.js';
+import { asItem, isBulleted, progressOf, readChecklist, readRow, setDone } from './checklist.js';
+import { isHeadingPromoted } from './checklist_sections.js';
 import { arrangeSiblings, removeItems, transformRows } from './checklist_tree.js';
 
 const countItems = (text) => progressOf(readChecklist(text));
@@ -24,9 +25,7 @@ function makeItems(text, shouldSkip) {
 function clearDone(text, { selected }) {
     return transformRows(text, (rows) => {
         const kept = removeItems(rows, (row) => row.done);
-        // A heading that moved up to the first line would become the list's name.
-        const exposesHeading = !selected && rows[0].isItem && kept[0]?.isItem === false && !isBlankRow(kept[0]);
-        return exposesHeading ? [readRow(''), ...kept] : kept;
+        return !selected && isHeadingPromoted(rows, kept) ? [readRow(''), ...kept] : kept;
     });
 }
 

@@ -108,8 +108,9 @@ function buildItemTree(rows) {
 export function arrangeSiblings(text, arrange) {
     return transformRows(text, (rows) => {
         const arranged = [];
-        function appendItems(nodes, parent) {
-            let previous = null;
+        /** Returns the last of the siblings. */
+        function appendItems(nodes, parent, previousSibling) {
+            let previous = previousSibling;
             for (const node of nodes.length > 1 ? arrange(nodes) : nodes) {
                 let { row } = node;
                 if (row.depth > previous?.depth || row.depth <= parent?.depth) {
@@ -120,10 +121,12 @@ export function arrangeSiblings(text, arrange) {
                 appendItems(node.children, row);
                 previous = row;
             }
+            return previous;
         }
+        let lastTopLevelItem = null;
         for (const { row, children } of buildItemTree(rows)) {
             if (row) arranged.push(row);
-            appendItems(children, null);
+            lastTopLevelItem = appendItems(children, null, row && isBlankRow(row) ? lastTopLevelItem : null);
         }
         return arranged;
     });

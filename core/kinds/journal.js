@@ -1,28 +1,37 @@
 // A day is `YYYY-MM-DD` and a month is `YYYY-MM`. Only `dayOf` knows the time zone; the rest is reckoned in UTC.
 import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-export const dayOf = (time) => format(time, 'yyyy-MM-dd');
+const WEEKS_PER_CALENDAR = 6;
 
-export const formatDay = (dayOrMonth, pattern) => format(new UTCDate(dayOrMonth), pattern);
+export const dayOf = (time) => formatISO(time, { representation: 'date' });
 
 export const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text) === true;
 
 export const monthOf = (day) => day.slice(0, 7);
 
-export const shiftMonth = (month, count) => format(addMonths(new UTCDate(month), count), 'yyyy-MM');
+export const shiftMonth = (month, count) => monthOf(dayOf(addMonths(new UTCDate(month), count)));
 
-/** A month's weeks: seven days each, null outside the month. `weekStart` is 0 for Sunday. */
+export const shiftDay = (day, count) => dayOf(addDays(new UTCDate(day), count));
+
+/** Always six weeks of seven days, null outside the month. `weekStart` is 0 for Sunday. */
 export function weeksOf(month, weekStart) {
     const first = new UTCDate(month);
     const blanks = (first.getDay() - weekStart + 7) % 7;
     const days = getDaysInMonth(first);
     const cell = (number) => (number >= 1 && number <= days ? `${month}-${String(number).padStart(2, '0')}` : null);
-    return Array.from({ length: Math.ceil((blanks + days) / 7) }, (_, week) =>
+    return Array.from({ length: WEEKS_PER_CALENDAR }, (_, week) =>
         Array.from({ length: 7 }, (_, weekday) => cell(week * 7 + weekday - blanks + 1)),
     );
+}
+
+/** The months of the year that `month` is in, three to a row. */
+export function quartersOf(month) {
+    const january = `${month.slice(0, 4)}-01`;
+    return [0, 3, 6, 9].map((first) => [0, 1, 2].map((offset) => shiftMonth(january, first + offset)));
 }
 
 /** Orders entries' cards, the latest first. */
@@ -61,7 +70,16 @@ export function neighboursOf(cards, entry) {
     return { previous, next };
 }
 
-export function insertTime(text, { end }, time) {
+/** Returns the entries dated `today` in earlier years, the latest first. In a common year, 28 February has the 29th's. */
+export function findAnniversaries(entries, today) {
+    const monthDays = [today.slice(5)];
+    if (today.endsWith('02-28') && !isDay(`${monthOf(today)}-29`)) monthDays.push('02-29');
+    return entries
+        .filter(({ entryDate }) => entryDate < today && monthDays.includes(entryDate.slice(5)))
+        .sort(byEntryDate);
+}
+
+export function insertTime(text, { end }, formattedTime) {
     const gap = /\S/.test(text.charAt(end - 1)) ? ' ' : '';
-    return { from: end, to: end, insert: `${gap}${format(time, 'HH:mm')}${text[end] === ' ' ? '' : ' '}` };
+    return { from: end, to: end, insert: `${gap}${formattedTime}${text[end] === ' ' ? '' : ' '}` };
 }

@@ -1,14 +1,16 @@
 import { detach, firstCharacters } from '../text/characters.js';
-import { leadingLines, lineNumberAt } from '../text/lines.js';
+import { leadingLines, lineEnd } from '../text/lines.js';
 import { firstLine } from '../text/title.js';
 import { LINE_TOOLS } from '../text/tools.js';
-import { continueList, progressOf, readChecklist, readRow } from './checklist.js';
+import { continueList, readRow, scanItems, writeChecklist } from './checklist.js';
 import { LIST_ACTIONS } from './checklist_actions.js';
+import { parseDictatedItems } from './checklist_input.js';
 import { listLineTools } from './checklist_tools.js';
 import { dayOf } from './journal.js';
 import { typeExactly } from './snippet.js';
 
 const PREVIEW_LENGTH = 100;
+const MAX_PREVIEW_ITEMS = 20;
 const cut = (text) => firstCharacters(text, PREVIEW_LENGTH);
 const previewOf = (lines, separator) => detach(cut(lines.map(cut).join(separator)));
 
@@ -25,16 +27,24 @@ const PLAIN = {
     actions: [],
     /** Flags that a note of this kind must have, given when the note was made. */
     startingFlags: () => ({}),
+    /** The text of a new note that is made from dictated words. */
+    formatDictation: (words) => words,
     countsWords: false,
 };
 
 function summariseList(text) {
-    const rows = readChecklist(text);
-    const progress = progressOf(rows);
+    const titleEnd = lineEnd(text, text.search(/\S/));
+    const progress = { done: 0, total: 0 };
+    const openItems = [];
+    scanItems(text, (done, offset) => {
+        progress.total++;
+        if (done) progress.done++;
+        else if (offset > titleEnd && openItems.length < MAX_PREVIEW_ITEMS) {
+            openItems.push(text.slice(offset, lineEnd(text, offset)).trim());
+        }
+    });
     if (progress.total === 0) return PLAIN.summarise(text);
-    const titleLine = lineNumberAt(text, text.search(/\S/));
-    const open = rows.filter((row) => row.isItem && !row.done && row.line > titleLine).slice(0, 20);
-    return { preview: previewOf(open.map((row) => row.words.trim()).filter(Boolean), ', '), progress };
+    return { preview: previewOf(openItems.filter(Boolean), ', '), progress };
 }
 
 /** What each kind of note is. None of them stores anything in the text that the writer didn't put there. */
@@ -47,6 +57,7 @@ export const KINDS = {
         aidTyping: continueList,
         lineTools: listLineTools,
         actions: LIST_ACTIONS,
+        formatDictation: (words) => writeChecklist(parseDictatedItems(words)),
     },
     snippet: { ...PLAIN, aidTyping: typeExactly },
     journal: { ...PLAIN, countsWords: true, startingFlags: (createdAt) => ({ entryDate: dayOf(createdAt) }) },

@@ -1,3 +1,4 @@
+import { UserFacingError } from '../errors.js';
 import { indentOf, lineEnd, lineStart } from '../text/lines.js';
 import { straightenQuotes } from '../text/tidy.js';
 
@@ -20,7 +21,26 @@ export function typeExactly(text, { from, to, insert }) {
     return exact === insert ? null : { change: { from, to, insert: exact } };
 }
 
-/** What Copy snippet copies. The label is the line that the row shows as its title. */
+/** Returns what is copied or inserted: the text without its label, and without the blank lines after the label. */
 export function snippetText(text, { firstLineIsLabel }) {
-    return firstLineIsLabel ? text.slice(lineEnd(text, Math.max(0, text.search(/\S/))) + 1) : text;
+    if (!firstLineIsLabel) return text;
+    const body = text.slice(lineEnd(text, Math.max(0, text.search(/\S/))));
+    const firstCharacter = body.search(/\S/);
+    return firstCharacter === -1 ? '' : body.slice(lineStart(body, firstCharacter));
+}
+
+/** As `snippetText`, but throws a UserFacingError where the label is all that there is. */
+export function requireSnippetText(text, flags) {
+    const body = snippetText(text, flags);
+    if (body === '' && text !== '')
+        throw new UserFacingError('label-only', 'This snippet has a label, but no text under it');
+    return body;
+}
+
+/** Returns `summaries` in alphabetical order, pinned ones first. */
+export function sortByTitle(summaries, getTitle, locale) {
+    const collator = new Intl.Collator(locale, { sensitivity: 'accent', numeric: true });
+    return [...summaries].sort(
+        (a, b) => Boolean(b.pinned) - Boolean(a.pinned) || collator.compare(getTitle(a), getTitle(b)),
+    );
 }

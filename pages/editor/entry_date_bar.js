@@ -1,21 +1,27 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/icon_button.js';
 import Label from '../../components/label.js';
 import Touchable from '../../components/touchable.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useObserved } from '../../contexts/services_context.js';
-import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
-import { formatDay, neighboursOf } from '../../core/kinds/journal.js';
+import { useDates } from '../../contexts/use_dates.js';
+import { useSummariesOfKind } from '../../contexts/use_summaries_of_kind.js';
+import { neighboursOf } from '../../core/kinds/journal.js';
 import { GUTTER, ROW, TARGET } from '../../palette.js';
 import EntryDateSheet from './entry_date_sheet.js';
 
 /** A journal entry's date, and the steps to the entries before and after it. */
 export default function EntryDateBar({ note, actions, readOnly }) {
     const { present, notify } = useOverlays();
-    const entries = useNoteSummaries().filter((card) => card.kind === 'journal');
+    const { formatDay } = useDates();
+    const entries = useSummariesOfKind('journal');
     const entryDate = useObserved(note, ({ flags }) => flags.entryDate);
-    const { previous, next } = neighboursOf(entries, { id: note.id, createdAt: note.createdAt, entryDate });
-    const date = formatDay(entryDate, 'EEE, d MMMM yyyy');
+    const { previous, next } = useMemo(
+        () => neighboursOf(entries, { id: note.id, createdAt: note.createdAt, entryDate }),
+        [entries, note, entryDate],
+    );
+    const date = formatDay(entryDate, 'long');
 
     async function changeDate() {
         if (readOnly) return notify('This note is read-only');

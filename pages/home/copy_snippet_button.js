@@ -1,20 +1,23 @@
-import { StyleSheet } from 'react-native';
 import IconButton from '../../components/icon_button.js';
 import { useCopy } from '../../components/use_copy.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
+import { themed } from '../../contexts/palette_context.js';
 import { useServices } from '../../contexts/services_context.js';
-import { snippetText } from '../../core/kinds/snippet.js';
+import { requireSnippetText } from '../../core/kinds/snippet.js';
+import { TARGET } from '../../palette.js';
 
-export default function CopySnippetButton({ card, actions }) {
+/** It stands at the start of its row, where the round button never covers it. */
+export default function CopySnippetButton({ summary, actions }) {
+    const styles = useStyles();
     const { sessions } = useServices();
     const { attempt } = useOverlays();
     const copy = useCopy();
 
     async function copySnippet() {
-        const unlocked = await actions.unlock(card);
+        const unlocked = await actions.unlock(summary);
         if (!unlocked) return;
-        const { note, text } = await sessions.read(card.id, unlocked.lock);
-        await copy(snippetText(text, note.flags));
+        const { note, text } = await sessions.read(summary.id, unlocked.lock);
+        await copy(requireSnippetText(text, note.flags));
     }
 
     return (
@@ -28,6 +31,6 @@ export default function CopySnippetButton({ card, actions }) {
     );
 }
 
-const styles = StyleSheet.create({
-    button: { marginTop: 4, marginEnd: 4, marginStart: -12 },
-});
+const useStyles = themed((palette) => ({
+    button: { width: 56, height: 'auto', minHeight: TARGET, borderEndWidth: 1, borderEndColor: palette.page },
+}));

@@ -1,18 +1,19 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import Button from '../../components/button.js';
 import EmptyState from '../../components/empty_state.js';
+import Spinner from '../../components/spinner.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { useServices } from '../../contexts/services_context.js';
 import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
 import { plural } from '../../core/text/plural.js';
 import { KIND_VIEWS, TILES } from '../kind_views.js';
-import CreateButtons from './create_buttons.js';
 import DamageBanner from './damage_banner.js';
 import KindTiles from './kind_tiles.js';
+import NewNoteButton from './new_note_button.js';
 import NoteList from './note_list.js';
 import NoteRow from './note_row.js';
 import SearchBar from './search_bar.js';
+import { useNoteCreation } from './use_note_creation.js';
 import { useSearch } from './use_search.js';
 
 export default function HomePage() {
@@ -25,20 +26,16 @@ export default function HomePage() {
         () => (tile.kind ? found?.filter((card) => card.kind === tile.kind) : found) ?? [],
         [found, tile],
     );
-    const flags = { kind: tile.kind ?? 'draft' };
+    const creation = useNoteCreation(tile.kind ?? 'draft', actions);
 
     const renderRow = useCallback(
-        (card, when) => (
-            <NoteRow
-                card={card}
-                view={KIND_VIEWS[card.kind]}
-                actions={actions}
-                when={when}
-                matched={isSearching ? search.lineFor(card.id, query) : null}
-            />
+        (summary, options) => (
+            <NoteRow summary={summary} view={KIND_VIEWS[summary.kind]} actions={actions} {...options} />
         ),
-        [actions, search, isSearching, query],
+        [actions],
     );
+    const renderMatch = (summary) =>
+        renderRow(summary, { match: { line: search.lineFor(summary.id, query), start: 0, end: 0 } });
 
     const elsewhere = isSearching && found ? found.length - cards.length : 0;
     const offer = elsewhere > 0 && (
@@ -61,7 +58,7 @@ export default function HomePage() {
         if (!found)
             return (
                 <EmptyState icon="magnify" title="Searching…">
-                    <ActivityIndicator aria-hidden />
+                    <Spinner />
                 </EmptyState>
             );
         if (isSearching)
@@ -74,7 +71,7 @@ export default function HomePage() {
             );
         return (
             <EmptyState icon={tile.icon} {...tile.empty}>
-                <Button title="New note" icon="plus" onPress={() => actions.start(flags)} />
+                <NewNoteButton creation={creation} />
             </EmptyState>
         );
     }
@@ -83,16 +80,16 @@ export default function HomePage() {
     return (
         <>
             <KindTiles tiles={TILES} selected={tile} onSelect={setTile} />
-            <SearchBar query={query} onChange={setQuery} />
+            <SearchBar query={query} onChange={setQuery} onDictate={creation.dictate} />
             <DamageBanner />
             <Collection
                 rows={cards}
                 topic={`${tile.kind} ${query}`}
-                renderRow={renderRow}
+                renderRow={isSearching ? renderMatch : renderRow}
                 empty={renderEmpty()}
                 footer={offer}
+                roundButton={(isSearching || cards.length > 0) && <NewNoteButton isRound creation={creation} />}
             />
-            <CreateButtons flags={flags} actions={actions} showNew={isSearching || cards.length > 0} />
         </>
     );
 }

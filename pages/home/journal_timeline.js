@@ -7,27 +7,33 @@ import MonthCalendar from '../../components/month_calendar.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { themed } from '../../contexts/palette_context.js';
 import { useServices } from '../../contexts/services_context.js';
-import { dayOf, entriesOn, formatDay, timeline } from '../../core/kinds/journal.js';
+import { useDates } from '../../contexts/use_dates.js';
+import { dayOf, entriesOn, timeline } from '../../core/kinds/journal.js';
 import { CORNER } from '../../palette.js';
 import NoteList from './note_list.js';
+import OnThisDay from './on_this_day.js';
 
-/** The Journal tile: Today, a folding calendar, and the entries by date. */
-export default function JournalTimeline({ rows: entries, renderRow, empty }) {
+/** The Journal tile: Today, a folding calendar, On this day, and the entries by date. */
+export default function JournalTimeline({ rows: entries, renderRow, empty, roundButton }) {
     const styles = useStyles();
     const { clock } = useServices();
+    const { formatDay } = useDates();
     const actions = useNoteActions();
-    const [isUnfolded, setUnfolded] = useState(false);
+    const [showsCalendar, setShowsCalendar] = useState(false);
     const [chosenDay, setChosenDay] = useState(null);
-    const onChosenDay = useMemo(
-        () => (isUnfolded ? entriesOn(entries, chosenDay) : []),
-        [entries, chosenDay, isUnfolded],
-    );
+    const onChosenDay = useMemo(() => (chosenDay ? entriesOn(entries, chosenDay) : []), [entries, chosenDay]);
+    const allRows = useMemo(() => timeline(entries), [entries]);
     const showsOneDay = onChosenDay.length > 0;
-    const rows = useMemo(() => (showsOneDay ? onChosenDay : timeline(entries)), [entries, onChosenDay, showsOneDay]);
 
     const startOn = (entryDate) => actions.start({ kind: 'journal', entryDate });
 
+    function resetCalendar(isShown) {
+        setShowsCalendar(isShown);
+        setChosenDay(null);
+    }
+
     function openToday() {
+        resetCalendar(false);
         const today = dayOf(clock.now());
         const [latest] = entriesOn(entries, today);
         return latest ? actions.open(latest) : startOn(today);
@@ -35,19 +41,19 @@ export default function JournalTimeline({ rows: entries, renderRow, empty }) {
 
     function chooseDay(day) {
         if (entriesOn(entries, day).length === 0) startOn(day);
-        setChosenDay(day === chosenDay ? null : day);
+        setChosenDay(showsOneDay && day === chosenDay ? null : day);
     }
 
     const renderEntryOrHeading = useCallback(
         (row) =>
             typeof row === 'string' ? (
                 <Label role="heading" aria-level={2} type="title" tone="muted" style={styles.heading}>
-                    {row === 'pinned' ? 'Pinned' : formatDay(row, 'MMMM yyyy')}
+                    {row === 'pinned' ? 'Pinned' : formatDay(row, 'monthAndYear')}
                 </Label>
             ) : (
-                renderRow(row, formatDay(row.entryDate, row.pinned ? 'd MMMM yyyy' : 'EEEE d MMM'))
+                renderRow(row, { showsEntryDate: true })
             ),
-        [renderRow, styles],
+        [renderRow, formatDay, styles],
     );
 
     const header = (
@@ -56,16 +62,18 @@ export default function JournalTimeline({ rows: entries, renderRow, empty }) {
                 <Button title="Today" icon="pencil-outline" onPress={openToday} />
                 <Button
                     title="Calendar"
-                    icon={isUnfolded ? 'chevron-up' : 'calendar-month-outline'}
+                    icon={showsCalendar ? 'chevron-up' : 'calendar-month-outline'}
                     look="quiet"
-                    aria-expanded={isUnfolded}
-                    onPress={() => setUnfolded(!isUnfolded)}
+                    aria-expanded={showsCalendar}
+                    onPress={() => resetCalendar(!showsCalendar)}
                 />
             </ButtonRow>
-            {isUnfolded && (
+            {showsCalendar ? (
                 <View style={styles.calendar}>
                     <MonthCalendar entries={entries} selected={showsOneDay ? chosenDay : null} onSelect={chooseDay} />
                 </View>
+            ) : (
+                <OnThisDay entries={entries} onOpen={actions.open} />
             )}
         </View>
     );
@@ -75,7 +83,18 @@ export default function JournalTimeline({ rows: entries, renderRow, empty }) {
             <Button title="Show every day" look="quiet" onPress={() => setChosenDay(null)} />
         </ButtonRow>
     );
-    return <NoteList rows={rows} renderRow={renderEntryOrHeading} header={header} empty={empty} footer={footer} />;
+    return (
+        <NoteList
+            rows={showsOneDay ? onChosenDay : allRows}
+            renderRow={renderEntryOrHeading}
+            header={header}
+            empty={empty}
+            footer={footer}
+            isFooterFullWidth
+            // It would cover the calendar's days, each of which starts an entry.
+            roundButton={!showsCalendar && roundButton}
+        />
+    );
 }
 
 const useStyles = themed((palette) => ({

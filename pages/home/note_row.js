@@ -1,93 +1,83 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Icon from '../../components/icon.js';
 import Label from '../../components/label.js';
-import { describeMoment } from '../../components/moments.js';
-import ProgressBar from '../../components/progress_bar.js';
 import Touchable from '../../components/touchable.js';
 import { themed } from '../../contexts/palette_context.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
-import { describeProgress } from '../../core/kinds/checklist.js';
+import { useDates } from '../../contexts/use_dates.js';
 import { getDisplayTitle } from '../../core/notes/note_summary.js';
-import { CORNER, GUTTER, MONO, ROW } from '../../palette.js';
+import { CORNER, GUTTER, TARGET } from '../../palette.js';
+import HoldMenu from './hold_menu.js';
+import NoteRowContent from './note_row_content.js';
 
-/** `matched` is the line that a search found, and `when` stands in for the edit date. */
-export default memo(function NoteRow({ card, view, actions, matched, when }) {
-    const styles = useStyles();
-    const { Menu, clock, sync } = useServices();
-    const isSyncOn = useObserved(sync.state, ({ value }) => value.enabled);
-    const { id, pinned, salt, progress, isPending, notice } = card;
-    const title = getDisplayTitle(card);
-    const preview = matched && matched !== title ? matched : card.preview;
-    const details = [when ?? describeMoment(card.updatedAt, clock.now()), isSyncOn && isPending && 'Pending'];
+/** Returns the `title` and `date` that a row shows. A locked entry whose title is hidden is titled by its date. */
+function describeNote(summary, dates, { isCompact, showsEntryDate }) {
+    const entryDate = summary.kind === 'journal' && dates.formatDay(summary.entryDate, 'medium');
+    if (entryDate && summary.title === undefined)
+        return { title: entryDate, date: dates.formatTime(summary.createdAt) };
+    const title = getDisplayTitle(summary);
+    if (entryDate && showsEntryDate) return { title, date: entryDate };
+    return { title, date: (isCompact ? dates.formatShortMoment : dates.formatMoment)(summary.updatedAt) };
+}
 
-    const menu = [
+function createMenu({ id, pinned, isLocked }, actions) {
+    return [
         { title: pinned ? 'Unpin' : 'Pin', run: () => actions.setFlags(id, { pinned: !pinned }) },
         { title: 'Duplicate', run: () => actions.duplicate(id) },
-        salt
+        isLocked
             ? { title: 'Unlock', run: () => actions.removeLock(id) }
             : { title: 'Lock', run: () => actions.setPassword(id) },
         { title: 'Delete', destructive: true, run: () => actions.remove(id) },
     ];
+}
+
+/**
+ * `match` is what a search found: `{ line, start, end, isInTitle, selection }`. A journal entry shows its own date
+ * instead of its edit date in search results and with `showsEntryDate`.
+ */
+export default memo(function NoteRow({ summary, view, actions, match, showsEntryDate = Boolean(match) }) {
+    const styles = useStyles();
+    const dates = useDates();
+    const isSyncOn = useObserved(useServices().sync.state, ({ value }) => value.enabled);
+    const isCompact = Boolean(summary.isLocked || view.RowAction);
+    const { title, date } = describeNote(summary, dates, { isCompact, showsEntryDate });
 
     return (
         <View testID="note-row" role="group" aria-label={title} style={styles.card}>
+            {view.RowAction && <view.RowAction summary={summary} actions={actions} />}
             <View style={styles.main}>
-                <Menu onHold actions={menu}>
+                <HoldMenu actions={createMenu(summary, actions)}>
                     {(trigger) => (
                         <Touchable
                             {...trigger}
-                            style={styles.body}
-                            accessibilityActions={menu.map((action) => ({ name: action.title, label: action.title }))}
-                            onAccessibilityAction={({ nativeEvent }) =>
-                                menu.find((action) => action.title === nativeEvent.actionName)?.run()
-                            }
-                            onPress={() => actions.open(card)}
+                            style={[styles.body, isCompact && styles.compactBody, view.RowAction && styles.afterAction]}
+                            onPress={() => actions.open(summary, { selection: match?.selection })}
                         >
-                            <View style={styles.line}>
-                                <Label type="title" tone="heading" numberOfLines={2} style={styles.main}>
-                                    {title}
-                                </Label>
-                                {pinned && <Icon name="pin" label="Pinned" tone="accent" size={18} />}
-                                {card.readOnly && (
-                                    <Icon name="pencil-off-outline" label="Read-only" tone="muted" size={18} />
-                                )}
-                            </View>
-                            {salt && (
-                                <View style={styles.line}>
-                                    <Icon name="lock" label="Locked" />
-                                </View>
-                            )}
-                            {Boolean(preview) && (
-                                <Label type="detail" numberOfLines={2} style={styles.preview}>
-                                    {preview}
-                                </Label>
-                            )}
-                            {progress && <ProgressBar {...progress} label={describeProgress(progress)} />}
-                            <View style={styles.line}>
-                                <Icon name={view.icon} tone="muted" size={16} />
-                                <Label type="detail" tone="muted" style={styles.main}>
-                                    {details.filter(Boolean).join(' · ')}
-                                </Label>
-                            </View>
-                            {notice && (
+                            <NoteRowContent
+                                summary={summary}
+                                title={title}
+                                detail={isSyncOn && summary.isPending ? `${date} · Pending` : date}
+                                kindIcon={view.icon}
+                                match={match}
+                                isCompact={isCompact}
+                            />
+                            {summary.notice && (
                                 <Label type="detail" tone="accent">
                                     Merged from another device
                                 </Label>
                             )}
                         </Touchable>
                     )}
-                </Menu>
+                </HoldMenu>
             </View>
-            {view.RowAction && <view.RowAction card={card} actions={actions} />}
         </View>
     );
 });
 
 const useStyles = themed((palette) => ({
-    card: { flexDirection: 'row', marginBottom: 12, borderRadius: CORNER.card, backgroundColor: palette.card },
+    card: { flexDirection: 'row', marginBottom: 10, borderRadius: CORNER.card, backgroundColor: palette.card },
     main: { flex: 1 },
     body: { gap: 6, padding: GUTTER, borderRadius: CORNER.card },
-    line: { ...ROW, gap: 6 },
-    preview: { fontFamily: MONO },
+    compactBody: { gap: 0, justifyContent: 'center', minHeight: TARGET + 4, paddingVertical: 8 },
+    afterAction: { paddingStart: 12 },
 }));

@@ -7,7 +7,7 @@ import { themed } from '../../contexts/palette_context.js';
 import { useServices } from '../../contexts/services_context.js';
 import { CORNER, GUTTER, ROW } from '../../palette.js';
 
-export default function SearchBar({ query, onChange }) {
+export default function SearchBar({ query, onChange, onDictate }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const { search } = useServices();
@@ -25,7 +25,11 @@ export default function SearchBar({ query, onChange }) {
                 // Reading starts while the keyboard rises. The search itself reports any failure.
                 onFocus={() => Promise.allSettled([search.prepare()])}
             />
-            {query !== '' && <IconButton icon="close" label="Clear search" tone="muted" onPress={() => onChange('')} />}
+            {query === '' ? (
+                <IconButton icon="microphone-outline" label="Dictate" onPress={onDictate} />
+            ) : (
+                <IconButton icon="close" label="Clear search" tone="muted" onPress={() => onChange('')} />
+            )}
             <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
         </View>
     );

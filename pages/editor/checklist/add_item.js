@@ -1,65 +1,88 @@
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+import Chip from '../../../components/chip.js';
 import IconButton from '../../../components/icon_button.js';
-import Input from '../../../components/input.js';
 import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
-import { useServices, useWritingStyle } from '../../../contexts/services_context.js';
-import { addItems } from '../../../core/kinds/checklist.js';
-import { cleanText } from '../../../core/text/paste.js';
-import { CORNER, GUTTER, ROW } from '../../../palette.js';
+import { useObserved } from '../../../contexts/services_context.js';
+import { getHeadingTitle } from '../../../core/kinds/checklist.js';
+import { findSuggestions } from '../../../core/kinds/checklist_view.js';
+import { CORNER } from '../../../palette.js';
+import { truncateWords } from './row_metrics.js';
+import WrappingInput from './wrapping_input.js';
 
-/** The field is multi-line so that a pasted block keeps its lines. A line break, typed or pasted, adds what is there. */
-export default function AddItem({ note, onAdded }) {
+/** The field that adds items, under a line with the chosen section and any suggestions. `children` stand before it. */
+export default function AddItem({ editor, children }) {
     const styles = useStyles();
-    const writing = useWritingStyle();
-    const { sessions } = useServices();
     const { attempt } = useOverlays();
-    const [words, setWords] = useState('');
-
-    const add = (block) =>
-        attempt(() => {
-            const change = addItems(note.text, block);
-            note.edit(change);
-            setWords('');
-            if (change) onAdded();
-        });
-
-    // Words left in the field become an item when the writer leaves it behind.
-    const keepWords = useEffectEvent(() => words !== '' && add(words).then(() => note.save()));
-    useLayoutEffect(() => {
-        const unsubscribe = sessions.subscribe(() => sessions.isForeground || keepWords());
-        return () => {
-            unsubscribe();
-            keepWords();
-        };
-    }, [sessions]);
+    const { rows, draft, sectionId, focusRequest } = useObserved(editor.state, ({ value }) => value);
+    const suggestions = useMemo(() => findSuggestions(rows, draft), [rows, draft]);
+    const section = sectionId !== null && rows.find((row) => row.id === sectionId);
 
     return (
-        <View style={styles.bar}>
-            <Input
-                multiline
-                numberOfLines={1}
-                aria-label="Add item"
-                placeholder="Add item"
-                value={words}
-                style={[writing, styles.input]}
-                onChangeText={(typed) => (cleanText(typed).includes('\n') ? add(typed) : setWords(typed))}
-                submitBehavior="submit"
-                onSubmitEditing={() => add(words)}
-            />
-            <IconButton icon="plus" label="Add" tone="accent" onPress={() => add(words)} />
-        </View>
+        <>
+            {(section || suggestions.length > 0) && (
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="always"
+                    contentContainerStyle={styles.chips}
+                >
+                    {suggestions.map(({ id, words }) => (
+                        <Chip
+                            key={id}
+                            icon="restore"
+                            title={truncateWords(words.trim())}
+                            aria-label={`Add ${truncateWords(words.trim())} again`}
+                            onPress={() => attempt(() => editor.acceptSuggestion(id))}
+                        />
+                    ))}
+                    {section && (
+                        <Chip
+                            isSelected
+                            icon="close"
+                            title={`Adding to ${truncateWords(getHeadingTitle(section))}`}
+                            accessibilityHint="Adds to the end of the list instead"
+                            onPress={() => editor.chooseSection(null)}
+                        />
+                    )}
+                </ScrollView>
+            )}
+            <View style={styles.line}>
+                {children}
+                <View style={styles.field}>
+                    <WrappingInput
+                        aria-label="Add item"
+                        placeholder="Add item"
+                        enterKeyHint="next"
+                        value={draft}
+                        focusRequest={focusRequest}
+                        style={styles.input}
+                        onFocusTaken={editor.clearFocusRequest}
+                        onChangeText={(fieldText) => attempt(() => editor.typeInDraft(fieldText))}
+                        onSubmit={(fieldText) => attempt(() => editor.addDraft(fieldText))}
+                    />
+                    <IconButton
+                        icon="plus"
+                        label="Add"
+                        tone="accent"
+                        onPress={() => attempt(() => editor.addDraft())}
+                    />
+                </View>
+            </View>
+        </>
     );
 }
 
 const useStyles = themed((palette) => ({
-    bar: {
-        ...ROW,
-        marginHorizontal: GUTTER,
-        marginBottom: 8,
+    chips: { gap: 8 },
+    line: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+    field: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
         borderRadius: CORNER.group,
         backgroundColor: palette.card,
     },
-    input: { flex: 1, maxHeight: 120, paddingHorizontal: 12, paddingTop: 12, paddingBottom: 12 },
+    input: { maxHeight: 120, paddingHorizontal: 12 },
 }));

@@ -1,151 +1,146 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import Button from '../../../components/button.js';
-import Input from '../../../components/input.js';
 import Label from '../../../components/label.js';
 import List from '../../../components/list.js';
-import ProgressBar from '../../../components/progress_bar.js';
 import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useObserved, useWritingStyle } from '../../../contexts/services_context.js';
-import { describeProgress, progressOf, readChecklist } from '../../../core/kinds/checklist.js';
-import { LIST_ACTIONS } from '../../../core/kinds/checklist_actions.js';
-import { caretAt } from '../../../core/text/change.js';
-import { isBlank } from '../../../core/text/lines.js';
+import { progressOf } from '../../../core/kinds/checklist.js';
+import { getName } from '../../../core/kinds/checklist_sections.js';
 import { CORNER, GUTTER } from '../../../palette.js';
 import AddItem from './add_item.js';
+import ChecklistFooter from './checklist_footer.js';
+import ChecklistHeader from './checklist_header.js';
+import ChecklistHeading from './checklist_heading.js';
 import ChecklistItem from './checklist_item.js';
-import { createItemEdits } from './item_edits.js';
+import HideDoneButton from './hide_done_button.js';
+import OpenRowBar from './open_row_bar.js';
+import { useChecklistEditor } from './use_checklist_editor.js';
 import { useDrag } from './use_drag.js';
-
-const [MAKE_ITEMS] = LIST_ACTIONS;
-const typeOf = (row) => (row.isItem ? 'item' : 'heading');
+import { useRowReveal } from './use_row_reveal.js';
 
 export default function Checklist({ note, readOnly }) {
     const styles = useStyles();
     const writing = useWritingStyle();
-    const { attempt, notify } = useOverlays();
+    const { attempt } = useOverlays();
     const list = useRef(null);
-    const text = useObserved(note, () => note.text);
-    // The item that is open for editing, as `{ line, withKeyboard }`.
-    const [opened, setOpened] = useState(null);
-    const edits = useMemo(() => createItemEdits(note, attempt, setOpened), [note, attempt]);
-    const { name, rows, progress } = useMemo(() => {
-        const all = readChecklist(text);
-        const shown = all.filter((row) => row.isItem || (row.line > 0 && !isBlank(row.words)));
-        return { name: all[0].isItem ? '' : all[0].words, rows: shown, progress: progressOf(all) };
-    }, [text]);
-    const { dragged, handlers, ghostStyle } = useDrag(list, rows.length, (from, to) =>
-        edits.move(rows[from].line, rows[to].line),
+    const editor = useChecklistEditor(note);
+    // Each value is observed separately, so that typing in Add item does not render the rows.
+    const rows = useObserved(editor.state, ({ value }) => value.rows);
+    const visibleRows = useObserved(editor.state, (state) => state.visibleRows);
+    const openId = useObserved(editor.state, ({ value }) => (readOnly ? null : value.openId));
+    const sectionId = useObserved(editor.state, ({ value }) => value.sectionId);
+    const hidesDone = useObserved(editor.state, ({ value }) => value.hidesDone);
+    const progress = useMemo(() => progressOf(rows), [rows]);
+    const hiddenCount = useMemo(
+        () => (hidesDone ? progress.total - progressOf(visibleRows).total : 0),
+        [hidesDone, progress, visibleRows],
+    );
+    const openRow = openId === null ? null : visibleRows.find((row) => row.id === openId);
+    const onListLayout = useRowReveal(list, editor, openRow);
+    const { dragged, handlers, ghostStyle } = useDrag(list, visibleRows, (id, targetId) =>
+        attempt(() => editor.dropItem(id, targetId)),
     );
 
-    // No selection shows here, so none may narrow what a tool acts on.
-    useEffect(() => note.select(caretAt(note.selection.end)), [note, text]);
+    // The open item has one key, so Enter moves the same native field to the next item and the keyboard stays up.
+    const isOpenItem = (row) => row.isItem && row.id === openId;
+    const getRowKey = (row) => (isOpenItem(row) ? 'open' : String(row.id));
+    const getRowType = (row) => (row.isItem ? 'item' : 'heading');
 
-    function renderRow({ item: { isItem, line, words, done, depth }, index }) {
-        const drop =
-            dragged?.to === index &&
-            dragged.to !== dragged.from &&
-            (dragged.to < dragged.from ? styles.dropAbove : styles.dropBelow);
+    function renderRow({ item: row, index }) {
+        const shared = { isOpen: row.id === openId, readOnly, editor };
+        const isDropTarget = dragged?.targetId === row.id && dragged.id !== row.id;
         return (
-            <View style={dragged?.from === index && styles.lifted}>
-                {isItem ? (
+            // If this view were flattened, changing its opacity would reparent the handle and cancel the drag.
+            <View collapsable={false} style={dragged?.id === row.id && styles.lifted}>
+                {row.isItem ? (
                     <ChecklistItem
-                        {...{ index, line, words, done, depth, readOnly, edits }}
+                        {...shared}
+                        item={row}
+                        isFirst={!visibleRows[index - 1]?.isItem}
+                        isLast={!visibleRows[index + 1]?.isItem}
                         drag={handlers}
-                        opened={!readOnly && opened?.line === line ? opened : null}
                     />
                 ) : (
-                    <Label role="heading" aria-level={2} tone="heading" style={[writing, styles.heading]}>
-                        {words.trim()}
-                    </Label>
+                    <ChecklistHeading {...shared} heading={row} isChosen={row.id === sectionId} />
                 )}
-                {drop && <View style={[styles.drop, drop]} />}
+                {isDropTarget && <View style={[styles.drop, dragged.isUpward ? styles.dropAbove : styles.dropBelow]} />}
             </View>
         );
     }
 
+    function renderBottomBar() {
+        const hideDoneButton = progress.total > 0 && <HideDoneButton editor={editor} hidesDone={hidesDone} />;
+        if (readOnly) return hideDoneButton;
+        if (openRow) return <OpenRowBar editor={editor} isItem={openRow.isItem} />;
+        return <AddItem editor={editor}>{hideDoneButton}</AddItem>;
+    }
+
     const header = (
-        <>
-            {progress.total > 0 && (
-                <ProgressBar {...progress} label={describeProgress(progress)} style={styles.progress} />
-            )}
-            <Input
-                aria-label="List name"
-                placeholder={readOnly ? '' : 'Name this list'}
-                readOnly={readOnly}
-                value={name}
-                style={[writing, styles.name]}
-                onChangeText={edits.rename}
-            />
-        </>
+        <ChecklistHeader
+            {...progress}
+            name={getName(rows)}
+            isAboveItem={visibleRows[0]?.isItem}
+            readOnly={readOnly}
+            editor={editor}
+        />
     );
-    const footer = progress.total === 0 && (
-        <View style={styles.hint}>
-            <Label tone="muted">No items yet.{!readOnly && ' Add one above, or paste several lines at once.'}</Label>
-            {rows.length > 0 && !readOnly && (
-                <Button
-                    title="Turn these lines into items"
-                    look="quiet"
-                    onPress={() => attempt(() => notify(note.runTool(MAKE_ITEMS)))}
-                />
-            )}
-        </View>
+    const footer = (
+        <ChecklistFooter
+            note={note}
+            editor={editor}
+            hasItems={progress.total > 0}
+            hasRows={visibleRows.length > 0 && openId === null && sectionId === null}
+            hiddenCount={hiddenCount}
+            readOnly={readOnly}
+        />
     );
     return (
         <View style={styles.fill}>
-            {!readOnly && (
-                <AddItem
-                    note={note}
-                    onAdded={() => requestAnimationFrame(() => list.current?.scrollToEnd({ animated: false }))}
-                />
-            )}
-            <View style={styles.fill}>
+            <View style={styles.fill} onLayout={onListLayout}>
                 <List
                     ref={list}
-                    data={rows}
+                    data={visibleRows}
                     renderItem={renderRow}
-                    getItemType={typeOf}
+                    keyExtractor={getRowKey}
+                    getItemType={getRowType}
                     ListHeaderComponent={header}
-                    ListFooterComponent={footer || null}
+                    ListFooterComponent={footer}
                     contentContainerStyle={styles.content}
                 />
                 {dragged && (
                     <Animated.View aria-hidden style={[styles.ghost, ghostStyle]}>
                         <Label numberOfLines={1} style={writing}>
-                            {rows[dragged.from]?.words}
+                            {dragged.words}
                         </Label>
                     </Animated.View>
                 )}
             </View>
+            <View style={styles.bottomBar}>{renderBottomBar()}</View>
         </View>
     );
 }
 
-const useStyles = themed((palette) => {
-    const card = { borderRadius: CORNER.group, backgroundColor: palette.card };
-    return {
-        fill: { flex: 1, overflow: 'hidden' },
-        content: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-        progress: { ...card, padding: 12 },
-        name: { paddingHorizontal: 0, color: palette.heading },
-        heading: { paddingVertical: 8 },
-        hint: { gap: 12, marginTop: 8 },
-        lifted: { opacity: 0.3 },
-        drop: { position: 'absolute', start: 0, end: 0, height: 3, backgroundColor: palette.accent },
-        dropAbove: { top: -5 },
-        dropBelow: { bottom: 2 },
-        ghost: {
-            ...card,
-            position: 'absolute',
-            top: 0,
-            start: 2 * GUTTER,
-            end: GUTTER,
-            padding: 12,
-            borderWidth: 1,
-            borderColor: palette.accent,
-            pointerEvents: 'none',
-        },
-    };
-});
+const useStyles = themed((palette) => ({
+    fill: { flex: 1, overflow: 'hidden' },
+    content: { paddingHorizontal: GUTTER },
+    bottomBar: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+    lifted: { opacity: 0.3 },
+    drop: { position: 'absolute', start: 0, end: 0, height: 3, backgroundColor: palette.accent },
+    dropAbove: { top: 0 },
+    dropBelow: { bottom: 0 },
+    ghost: {
+        position: 'absolute',
+        top: 0,
+        start: 2 * GUTTER,
+        end: GUTTER,
+        paddingHorizontal: 12,
+        paddingVertical: 9,
+        borderWidth: 1,
+        borderRadius: CORNER.group,
+        borderColor: palette.accent,
+        backgroundColor: palette.card,
+        pointerEvents: 'none',
+    },
+}));

@@ -1,108 +1,115 @@
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import IconButton from '../../../components/icon_button.js';
-import Input from '../../../components/input.js';
 import Label from '../../../components/label.js';
 import Touchable from '../../../components/touchable.js';
+import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useWritingStyle } from '../../../contexts/services_context.js';
-import { CORNER, ROW, TARGET } from '../../../palette.js';
+import { CORNER, TARGET } from '../../../palette.js';
+import OpenRowInput from './open_row_input.js';
+import { ROW_HEIGHT, ROW_WORDS, truncateWords } from './row_metrics.js';
 
-const MOVES = [
-    { name: 'up', label: 'Move up', icon: 'arrow-up', direction: -1 },
-    { name: 'down', label: 'Move down', icon: 'arrow-down', direction: 1 },
-];
+const INDENT_PER_SPACE = 12;
+const MAX_INDENT = 72;
 
-/** A card with a box. A tap on its words or its handle opens it for editing, moving and deleting. */
-export default memo(function ChecklistItem({ index, line, words, done, depth, opened, readOnly, edits, drag }) {
+/** One line of a section's card. A tap on its words opens it for typing, and a tap on its handle for moving. */
+export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, readOnly, editor, drag }) {
     const styles = useStyles();
     const writing = useWritingStyle();
+    const { attempt } = useOverlays();
+    const { id, done, depth } = item;
+    const words = truncateWords(item.words);
     const name = words.trim() || 'Empty item';
+    const indent = Math.min(depth * INDENT_PER_SPACE, MAX_INDENT);
+    const openRow = (withKeyboard) => attempt(() => editor.openRow(id, { withKeyboard }));
     const pan = useMemo(
         () =>
             Gesture.Pan()
                 .runOnJS(true)
                 .activeOffsetY([-4, 4])
-                .onStart(() => drag.start(index))
+                .onStart(() => drag.start(id))
                 .onUpdate(({ translationY }) => drag.move(translationY))
                 .onEnd((event, isDropped) => drag.end(isDropped)),
-        [drag, index],
+        [drag, id],
     );
 
+    function toggleOpen() {
+        if (drag.isActive()) return;
+        if (isOpen) attempt(() => editor.closeRow());
+        else openRow(false);
+    }
+
+    function renderWords() {
+        if (isOpen)
+            return <OpenRowInput editor={editor} aria-label="Item text" placeholder="New item" value={item.words} />;
+        const label = (
+            <Label tone={done ? 'muted' : 'ink'} style={[writing, done && styles.done]}>
+                {words}
+            </Label>
+        );
+        if (readOnly) return <View style={[ROW_WORDS, styles.withoutHandle]}>{label}</View>;
+        return (
+            <Touchable aria-label={`Edit ${name}`} style={ROW_WORDS} onPress={() => openRow(true)}>
+                {label}
+            </Touchable>
+        );
+    }
+
     return (
-        <View style={[styles.card, { marginStart: Math.min(depth, 8) * 10 }]}>
-            <View style={styles.row}>
-                <IconButton
-                    role="checkbox"
-                    aria-checked={done}
-                    label={name}
-                    icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    tone={done ? 'accent' : 'ink'}
-                    disabled={readOnly}
-                    accessibilityActions={MOVES}
-                    onAccessibilityAction={({ nativeEvent }) =>
-                        edits.step(line, nativeEvent.actionName === 'up' ? -1 : 1)
-                    }
-                    onPress={() => edits.tick(line)}
-                />
-                {opened ? (
-                    <Input
-                        aria-label="Item text"
-                        autoFocus={opened.withKeyboard}
-                        enterKeyHint="done"
-                        value={words}
-                        style={[writing, styles.words]}
-                        onChangeText={(typed) => edits.reword(line, typed)}
-                        onSubmitEditing={() => edits.open(null)}
-                    />
-                ) : (
-                    <Touchable
-                        aria-label={readOnly ? name : `Edit ${name}`}
-                        style={styles.words}
-                        onPress={() => readOnly || edits.open({ line, withKeyboard: true })}
-                    >
-                        <Label tone={done ? 'muted' : 'ink'} numberOfLines={12} style={[writing, done && styles.done]}>
-                            {words}
-                        </Label>
-                    </Touchable>
-                )}
-                {!readOnly && (
-                    <GestureDetector gesture={pan}>
-                        <View collapsable={false}>
-                            <IconButton
-                                icon="drag-horizontal-variant"
-                                label={`Move or delete ${name}`}
-                                tone="muted"
-                                aria-expanded={Boolean(opened)}
-                                onPress={() => drag.isActive() || edits.open(opened ? null : { line })}
-                            />
-                        </View>
-                    </GestureDetector>
-                )}
-            </View>
-            {opened && (
-                <View style={styles.controls}>
-                    {MOVES.map(({ label, icon, direction }) => (
-                        <IconButton key={label} icon={icon} label={label} onPress={() => edits.step(line, direction)} />
-                    ))}
-                    <IconButton
-                        icon="trash-can-outline"
-                        label="Delete item"
-                        tone="danger"
-                        onPress={() => edits.remove(line)}
-                    />
-                    <IconButton icon="check" label="Done" tone="accent" onPress={() => edits.open(null)} />
-                </View>
+        <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { paddingStart: indent }]}>
+            {!isFirst && <View style={[styles.separator, { start: indent + TARGET }]} />}
+            {isOpen && <View style={styles.outline} />}
+            <IconButton
+                role="checkbox"
+                aria-checked={done}
+                label={name}
+                icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                tone={done ? 'accent' : 'muted'}
+                disabled={readOnly}
+                style={styles.control}
+                onPress={() => attempt(() => editor.toggleDone(id))}
+            />
+            {renderWords()}
+            {!readOnly && (
+                <GestureDetector gesture={pan}>
+                    <View collapsable={false}>
+                        <IconButton
+                            icon="drag-horizontal-variant"
+                            label={`Move or delete ${name}`}
+                            tone="muted"
+                            aria-expanded={isOpen}
+                            style={styles.control}
+                            onPress={toggleOpen}
+                        />
+                    </View>
+                </GestureDetector>
             )}
         </View>
     );
 });
 
 const useStyles = themed((palette) => ({
-    card: { marginBottom: 8, borderRadius: CORNER.group, backgroundColor: palette.card },
-    row: ROW,
-    words: { flex: 1, justifyContent: 'center', minHeight: TARGET + 4, paddingHorizontal: 0, paddingVertical: 8 },
+    row: { flexDirection: 'row', alignItems: 'flex-start', backgroundColor: palette.card },
+    first: { borderTopLeftRadius: CORNER.group, borderTopRightRadius: CORNER.group },
+    last: { borderBottomLeftRadius: CORNER.group, borderBottomRightRadius: CORNER.group },
+    separator: {
+        position: 'absolute',
+        top: 0,
+        end: 0,
+        height: StyleSheet.hairlineWidth,
+        backgroundColor: palette.rule,
+    },
+    outline: {
+        position: 'absolute',
+        inset: 0,
+        borderWidth: 1,
+        borderRadius: CORNER.group,
+        borderColor: palette.accent,
+        pointerEvents: 'none',
+    },
+    control: { height: ROW_HEIGHT },
+    withoutHandle: { paddingEnd: 12 },
     done: { textDecorationLine: 'line-through' },
-    controls: { ...ROW, justifyContent: 'space-between', borderTopWidth: 1, borderTopColor: palette.rule },
 }));

@@ -1,18 +1,10 @@
-import { useState } from 'react';
-import Tabs from '../../../components/tabs.js';
-import TextBody from '../text_body.js';
+import { useObserved } from '../../../contexts/services_context.js';
 import Checklist from './checklist.js';
+import ListText from './list_text.js';
 
-const VIEWS = { Checklist, Text: TextBody };
+export const showsListText = (note) => note.viewState.showsListText ?? false;
 
 /** A list's two views of the same text. */
 export default function ListBody(props) {
-    const [tab, setTab] = useState('Checklist');
-    const Shown = VIEWS[tab];
-    return (
-        <>
-            <Tabs titles={Object.keys(VIEWS)} selected={tab} onSelect={setTab} />
-            <Shown {...props} />
-        </>
-    );
+    return useObserved(props.note, showsListText) ? <ListText {...props} /> : <Checklist {...props} />;
 }

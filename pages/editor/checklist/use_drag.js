@@ -7,9 +7,10 @@ const FRAME_MS = 16;
 
 /**
  * Reorders a virtualised list by dragging. A ghost follows the finger, and the list scrolls while that is near an edge.
- * `dragged` is `{ from, to }` in row indexes, which `onDrop` gets at the end.
+ * `dragged` is `{ id, words, targetId, isUpward }`, and `onDrop(id, targetId)` is called at the end. Rows go by id,
+ * because another device may change `rows` during the drag.
  */
-export function useDrag(list, count, onDrop) {
+export function useDrag(list, rows, onDrop) {
     const [dragged, setDragged] = useState(null);
     const ghostTop = useSharedValue(0);
     const ghostStyle = useAnimatedStyle(() => ({ transform: [{ translateY: ghostTop.get() }] }));
@@ -17,61 +18,61 @@ export function useDrag(list, count, onDrop) {
     const active = useRef(null);
 
     useEffect(() => {
-        latest.current = { count, onDrop };
+        latest.current = { rows, onDrop };
     });
     useEffect(() => () => clearInterval(active.current?.timer), []);
 
     const handlers = useMemo(() => {
-        const scrolled = () => list.current.getAbsoluteLastScrollOffset();
-        const topOf = (index) => list.current.getLayout(index).y + list.current.getFirstItemOffset() - scrolled();
+        const getScrollOffset = () => list.current.getAbsoluteLastScrollOffset();
+        const getTop = (index) =>
+            list.current.getLayout(index).y + list.current.getFirstItemOffset() - getScrollOffset();
+        const findIndex = (id) => latest.current.rows.findIndex((row) => row.id === id);
 
-        function aim() {
+        function updateTarget() {
             const drag = active.current;
+            const lastIndex = latest.current.rows.length - 1;
             const middle = drag.middle + drag.distance;
-            let to = Math.min(drag.to, latest.current.count - 1);
-            while (to > 0 && middle < topOf(to)) to--;
-            while (to < latest.current.count - 1 && middle > topOf(to + 1)) to++;
-            if (to !== drag.to) setDragged({ from: drag.from, to });
-            drag.to = to;
+            let index = Math.min(drag.targetIndex, lastIndex);
+            while (index > 0 && middle < getTop(index)) index--;
+            while (index < lastIndex && middle > getTop(index + 1)) index++;
+            const targetId = latest.current.rows[index]?.id;
+            if (targetId !== drag.targetId) {
+                setDragged({ id: drag.id, words: drag.words, targetId, isUpward: index < findIndex(drag.id) });
+            }
+            Object.assign(drag, { targetIndex: index, targetId });
             return middle;
         }
 
         function scrollNearEdges() {
-            const middle = aim();
+            const middle = updateTarget();
             const direction = middle < EDGE ? -1 : Number(middle > list.current.getWindowSize().height - EDGE);
-            if (direction)
-                list.current.scrollToOffset({
-                    offset: Math.max(0, scrolled() + direction * SCROLL_STEP),
-                    animated: false,
-                });
+            if (direction === 0) return;
+            const offset = Math.max(0, getScrollOffset() + direction * SCROLL_STEP);
+            list.current.scrollToOffset({ offset, animated: false });
         }
 
         return {
             isActive: () => active.current !== null,
-            start(from) {
-                const top = topOf(from);
-                const middle = top + list.current.getLayout(from).height / 2;
-                active.current = {
-                    from,
-                    to: from,
-                    top,
-                    middle,
-                    distance: 0,
-                    timer: setInterval(scrollNearEdges, FRAME_MS),
-                };
+            start(id) {
+                const index = findIndex(id);
+                const { words } = latest.current.rows[index];
+                const top = getTop(index);
+                const middle = top + list.current.getLayout(index).height / 2;
+                const timer = setInterval(scrollNearEdges, FRAME_MS);
+                active.current = { id, words, targetIndex: index, targetId: id, top, middle, distance: 0, timer };
                 ghostTop.set(top);
-                setDragged({ from, to: from });
+                setDragged({ id, words, targetId: id });
             },
             move(distance) {
                 active.current.distance = distance;
                 ghostTop.set(active.current.top + distance);
-                aim();
+                updateTarget();
             },
             end(isDropped) {
-                const { from, to, timer } = active.current;
+                const { id, targetId, timer } = active.current;
                 clearInterval(timer);
                 setDragged(null);
-                if (isDropped && from !== to && from < latest.current.count) latest.current.onDrop(from, to);
+                if (isDropped && id !== targetId) latest.current.onDrop(id, targetId);
                 // The release that ends a drag must not count as a tap on the handle.
                 setTimeout(() => (active.current = null));
             },

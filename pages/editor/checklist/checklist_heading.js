@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import IconButton from '../../../components/icon_button.js';
+import Label from '../../../components/label.js';
+import Touchable from '../../../components/touchable.js';
+import { useOverlays } from '../../../contexts/overlay_context.js';
+import { themed } from '../../../contexts/palette_context.js';
+import { useWritingStyle } from '../../../contexts/services_context.js';
+import { getHeadingTitle } from '../../../core/kinds/checklist.js';
+import OpenRowInput from './open_row_input.js';
+import { ROW_HEIGHT, ROW_WORDS, truncateWords } from './row_metrics.js';
+
+/** A section's heading. `isChosen` means that Add item adds to this section. */
+export default memo(function ChecklistHeading({ heading, isOpen, isChosen, readOnly, editor }) {
+    const styles = useStyles();
+    const writing = useWritingStyle();
+    const { attempt } = useOverlays();
+    const title = truncateWords(getHeadingTitle(heading));
+    const label = (
+        <Label role="heading" aria-level={2} tone="accent" style={writing}>
+            {title}
+        </Label>
+    );
+
+    function renderContent() {
+        if (readOnly) return <View style={ROW_WORDS}>{label}</View>;
+        if (isOpen) {
+            return (
+                <OpenRowInput
+                    editor={editor}
+                    aria-label="Section name"
+                    placeholder="Section name"
+                    value={heading.words}
+                    style={styles.input}
+                />
+            );
+        }
+        return (
+            <>
+                <Touchable
+                    aria-label={`Edit ${title}`}
+                    accessibilityHint="Renames, moves or deletes this section’s heading"
+                    style={ROW_WORDS}
+                    onPress={() => attempt(() => editor.openRow(heading.id, { withKeyboard: true }))}
+                >
+                    {label}
+                </Touchable>
+                <IconButton
+                    icon={isChosen ? 'plus-circle' : 'plus'}
+                    label={`Add to ${title}`}
+                    tone="accent"
+                    style={styles.add}
+                    onPress={() => attempt(() => editor.chooseSection(heading.id))}
+                />
+            </>
+        );
+    }
+
+    return <View style={styles.row}>{renderContent()}</View>;
+});
+
+const useStyles = themed((palette) => ({
+    row: { flexDirection: 'row', alignItems: 'flex-end' },
+    input: { color: palette.accent },
+    add: { height: ROW_HEIGHT },
+}));

@@ -1,0 +1,19 @@
+import { firstCharacters } from '../../../core/text/characters.js';
+
+// A row is the platforms' minimum target high, not TARGET, so that a phone shows ten items with their headings.
+export const ROW_HEIGHT = 44;
+
+/** The box of a row's words, which is the same whether they are shown or edited. */
+export const ROW_WORDS = {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: ROW_HEIGHT,
+    paddingTop: 10,
+    paddingBottom: 10,
+};
+
+const MAX_SHOWN_LENGTH = 1000;
+
+/** Limits the text that a closed row lays out and a screen reader speaks. */
+export const truncateWords = (words) =>
+    words.length > MAX_SHOWN_LENGTH ? `${firstCharacters(words, MAX_SHOWN_LENGTH)}…` : words;

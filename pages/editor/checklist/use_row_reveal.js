@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useObserved } from '../../../contexts/services_context.js';
+
+function scrollRowIntoView(list, index) {
+    const layout = index === -1 ? null : list.getLayout(index);
+    if (!layout) return;
+    const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+    if (top + layout.height > list.getWindowSize().height) list.scrollToIndex({ index, viewPosition: 1 });
+    else if (top < 0) list.scrollToIndex({ index, viewPosition: 0 });
+}
+
+/** Scrolls on the next frame, when FlashList has measured a new row. Returns the function that cancels it. */
+function scheduleScroll(list, editor, { id }) {
+    const findIndex = () => editor.state.visibleRows.findIndex((row) => row.id === id);
+    const frame = requestAnimationFrame(() => list.current && scrollRowIntoView(list.current, findIndex()));
+    return () => cancelAnimationFrame(frame);
+}
+
+/**
+ * Scrolls `list` to the row of each reveal request, and keeps `openRow` in view while it grows or the keyboard
+ * shrinks the list, which iOS does not do by itself. Returns the `onLayout` for the list's container.
+ */
+export function useRowReveal(list, editor, openRow) {
+    const [listHeight, setListHeight] = useState(0);
+    const revealRequest = useObserved(editor.state, ({ value }) => value.revealRequest);
+    const isMeasured = listHeight > 0;
+
+    useEffect(() => {
+        if (revealRequest && isMeasured) return scheduleScroll(list, editor, revealRequest);
+    }, [list, editor, revealRequest, isMeasured]);
+
+    useEffect(() => {
+        if (openRow) return scheduleScroll(list, editor, openRow);
+    }, [list, editor, openRow, listHeight]);
+
+    return ({ nativeEvent }) => setListHeight(nativeEvent.layout.height);
+}
