@@ -6,35 +6,35 @@ import { HttpError, toHttpError, unauthorised } from './errors.js';
 import { LIMITS } from './limits.js';
 import { noteHandlers } from './notes.js';
 import { readSecret, readToken } from './requests.js';
+import { hasLargeBody, TransferBudget } from './transfer_budget.js';
 
-// The query that does a call's work checks its token. Only a body past this size is worth a check beforehand.
-const UNCHECKED_BODY_BYTES = 65_536;
+const MAX_SIGNUP_BYTES = 65_536;
 
 export function createApp({ database, wakeups, config }) {
     const app = express();
-    const notes = noteHandlers(database, wakeups);
+    const budget = new TransferBudget();
+    const notes = noteHandlers(database, wakeups, budget);
     const limitStrangers = rateLimit({
         windowMs: 60_000,
         limit: config.signupsPerMinute,
-        message: { error: 'Too many requests. Try again in a minute.' },
+        message: new HttpError(429, 'rate-limited', 'Too many requests. Try again in a minute.').toJSON(),
         // Its checks of the set-up would log callers' addresses.
         validate: false,
     });
-    const signup = [limitStrangers, express.json({ limit: UNCHECKED_BODY_BYTES })];
-    const json = express.json({ limit: LIMITS.requestBytes, inflate: false });
+    const signup = [limitStrangers, express.json({ limit: MAX_SIGNUP_BYTES })];
+    const json = [budget.trackUpload, express.json({ limit: LIMITS.requestBytes, inflate: false })];
 
     async function needsToken(request, response, next) {
         const token = readToken(request);
-        const isLarge =
-            request.headers['content-length'] > UNCHECKED_BODY_BYTES || request.headers['transfer-encoding'];
-        if (!token || (isLarge && !(await database.knows(token)))) throw unauthorised();
+        // The query that does a call's work checks its token. Only a large body is worth a check beforehand.
+        if (!token || (hasLargeBody(request) && !(await database.knows(token)))) throw unauthorised();
         response.locals.token = token;
         next();
     }
 
     const grant = (issue) => async (request, response) => {
         const token = await issue(readSecret(request));
-        if (!token) throw new HttpError(404, 'There is no notebook for that secret.');
+        if (!token) throw new HttpError(404, 'no-notebook', 'There is no notebook for that secret.');
         response.status(201).json({ token });
     };
 
@@ -53,7 +53,7 @@ export function createApp({ database, wakeups, config }) {
     app.post(
         '/notebooks',
         signup,
-        grant((secret) => database.createNotebook(secret)),
+        grant((secret) => database.createNotebook(secret, config.maxNotebooks)),
     );
     app.post(
         '/devices',
@@ -69,7 +69,7 @@ export function createApp({ database, wakeups, config }) {
         response.json({ ok: true });
     });
     app.use(limitStrangers, () => {
-        throw new HttpError(404, 'There is no such call.');
+        throw new HttpError(404, 'no-route', 'There is no such call.');
     });
 
     app.use(async (thrown, request, response, _next) => {
@@ -78,7 +78,7 @@ export function createApp({ database, wakeups, config }) {
         const { token } = response.locals;
         // A malformed call never reached the query that would have checked its token.
         if (error.status === 400 && token && !(await database.knows(token).catch(() => true))) error = unauthorised();
-        const answer = () => response.status(error.status).json({ error: error.message, ...error.fields });
+        const answer = () => response.status(error.status).json(error);
         if (error.status === 401) await limitStrangers(request, response, answer);
         else answer();
     });

@@ -15,6 +15,7 @@ const Environment = v.object(
         HOST: v.optional(v.pipe(v.string(), v.trim()), '127.0.0.1'),
         PORT: whole('PORT', '8787', 65_535),
         SIGNUPS_PER_MINUTE: whole('SIGNUPS_PER_MINUTE', '60', Number.MAX_SAFE_INTEGER),
+        MAX_NOTEBOOKS: whole('MAX_NOTEBOOKS', '20', Number.MAX_SAFE_INTEGER),
         CORS_ORIGIN: v.optional(v.string(), ''),
         TRUST_PROXY: v.optional(v.pipe(v.string(), v.trim()), '0'),
     },
@@ -35,6 +36,7 @@ export function readConfig(environment) {
         host: values.HOST,
         port: values.PORT,
         signupsPerMinute: values.SIGNUPS_PER_MINUTE,
+        maxNotebooks: values.MAX_NOTEBOOKS,
         corsOrigin: origins.includes('*') ? '*' : origins,
         trustProxy: /^\d+$/.test(proxies) ? Number(proxies) : proxies,
     };

@@ -2,11 +2,13 @@ import { createHash, randomBytes } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { databaseAway, fromDatabase, unauthorised } from './errors.js';
+import { databaseAway, fromDatabase, HttpError, unauthorised } from './errors.js';
 import { LIMITS } from './limits.js';
+import { NotebookQueues } from './notebook_queues.js';
 
 const hash = (secret) => createHash('sha256').update(secret).digest();
 const asRecord = ({ id, revision, deleted, payload }) => ({ id, revision: Number(revision), deleted, payload });
+const toDeferredRecord = (row) => ({ id: row.id, revision: Number(row.revision), bytes: row.deferred_bytes });
 
 export const connectionSettings = (connectionString) => ({
     connectionString,
@@ -20,6 +22,7 @@ export class Database {
     #url;
     #pool;
     #migrated = false;
+    #queues = new NotebookQueues(async (token) => (await this.#findNotebook(token)) ?? Promise.reject(unauthorised()));
 
     constructor(url) {
         this.#url = url;
@@ -30,15 +33,23 @@ export class Database {
 
     /** Waits for any other process that is migrating. */
     async migrate() {
-        await runner({
-            databaseUrl: connectionSettings(this.#url),
-            dir: fileURLToPath(new URL('migrations', import.meta.url)),
-            migrationsTable: 'migrations',
-            direction: 'up',
-            advisoryLockMode: 'wait',
-            singleTransaction: true,
-            log: () => {},
-        });
+        // The runner's own client has no error listener, so a lost connection would end the process.
+        // With one, the failure reaches the caller through the query that it interrupts.
+        const client = new pg.Client(connectionSettings(this.#url)).on('error', () => {});
+        try {
+            await client.connect();
+            await runner({
+                dbClient: client,
+                dir: fileURLToPath(new URL('migrations', import.meta.url)),
+                migrationsTable: 'migrations',
+                direction: 'up',
+                advisoryLockMode: 'wait',
+                singleTransaction: true,
+                log: () => {},
+            });
+        } finally {
+            await client.end();
+        }
         this.#migrated = true;
     }
 
@@ -50,55 +61,62 @@ export class Database {
         return this.#query('ping', 'SELECT 1');
     }
 
-    async createNotebook(secret) {
-        await this.#query('create', 'INSERT INTO notebooks (secret_hash) VALUES ($1) ON CONFLICT DO NOTHING', [
-            hash(secret),
-        ]);
+    /** Returns a new token. An existing notebook is not subject to `maxNotebooks`. */
+    async createNotebook(secret, maxNotebooks) {
+        const values = [hash(secret), maxNotebooks];
+        const [{ exists }] = await this.#query('create', 'SELECT create_notebook($1, $2) AS exists', values);
+        if (!exists) {
+            throw new HttpError(
+                403,
+                'notebook-limit',
+                'This server accepts no more notebooks: MAX_NOTEBOOKS is reached.',
+            );
+        }
         return this.addDevice(secret);
     }
 
     /** A new token, or null where there is no such notebook. */
     async addDevice(secret) {
         const token = randomBytes(32).toString('base64url');
-        const added = await this.#query(
-            'add',
-            `INSERT INTO devices (token_hash, notebook_id)
-             SELECT $1, id FROM notebooks WHERE secret_hash = $2 FOR KEY SHARE RETURNING true`,
-            [hash(token), hash(secret)],
-        );
-        return added.length > 0 ? token : null;
+        const values = [hash(token), hash(secret), LIMITS.notebookDevices];
+        const [{ added }] = await this.#query('add', 'SELECT add_device($1, $2, $3) AS added', values);
+        return added ? token : null;
     }
 
     async knows(token) {
-        return (await this.#query('knows', 'SELECT FROM devices WHERE token_hash = $1', [hash(token)])).length > 0;
+        return (await this.#findNotebook(token)) !== undefined;
     }
 
     /** Returns the erased notebook's id. */
     async erase(token) {
-        const [erased] = await this.#query(
-            'erase',
-            'DELETE FROM notebooks WHERE id = (SELECT notebook_id FROM devices WHERE token_hash = $1) RETURNING id',
-            [hash(token)],
-        );
+        const sql =
+            'DELETE FROM notebooks WHERE id = (SELECT notebook_id FROM devices WHERE token_hash = $1) RETURNING id';
+        const [erased] = await this.#queryNotebook(token, 'write', 'erase', sql, []);
         if (!erased) throw unauthorised();
         return erased.id;
     }
 
-    async pull(token, { seen, since, limit }) {
-        const values = [hash(token), seen, since, limit, LIMITS.pageBytes];
-        const rows = await this.#query('pull', 'SELECT * FROM pull_page($1, $2, $3, $4, $5)', values);
+    /** Returns `{ notebook, page }`. `page.deferred` lists the records whose payloads exceed `inline` bytes, if any. */
+    async pull(token, { seen, since, limit, bytes, inline }) {
+        const sql = 'SELECT * FROM read_page($1, $2, $3, $4, $5, $6)';
+        const rows = await this.#queryNotebook(token, 'read', 'pull', sql, [seen, since, limit, bytes, inline]);
         const { notebook, revision, more } = rows.pop();
-        return { notebook, page: { records: rows.map(asRecord), revision: Number(revision), more } };
+        const records = rows.filter((row) => row.payload !== null).map(asRecord);
+        const page = { records, revision: Number(revision), more };
+        if (records.length < rows.length)
+            page.deferred = rows.filter((row) => row.payload === null).map(toDeferredRecord);
+        return { notebook, page };
     }
 
     /** `{ notebook, wrote, outcomes }`. An outcome is `{ id, revision, size }`, with no revision for a conflict. */
     async push(token, seen, changes) {
         const column = (field) => changes.map((change) => change[field]);
-        const [{ notebook, wrote, revisions, sizes }] = await this.#query(
+        const [{ notebook, wrote, revisions, sizes }] = await this.#queryNotebook(
+            token,
+            'write',
             'push',
             'SELECT * FROM push_changes($1, $2, $3, $4, $5, $6, $7, $8)',
             [
-                hash(token),
                 seen,
                 column('id'),
                 column('baseRevision'),
@@ -118,9 +136,20 @@ export class Database {
 
     /** The record for each id, or null. */
     async records(token, ids) {
-        const rows = await this.#query('tell', 'SELECT * FROM tell_records($1, $2)', [hash(token), ids]);
+        const rows = await this.#queryNotebook(token, 'read', 'tell', 'SELECT * FROM tell_records($1, $2)', [ids]);
         const byId = new Map(rows.map((row) => [row.id, asRecord(row)]));
         return ids.map((id) => byId.get(id.toLowerCase()) ?? null);
+    }
+
+    async #findNotebook(token) {
+        const sql = 'SELECT notebook_id FROM devices WHERE token_hash = $1';
+        const [device] = await this.#query('find', sql, [hash(token)]);
+        return device?.notebook_id;
+    }
+
+    /** Queues a query behind the notebook's others of the same `access`. $1 is the hash of `token`. */
+    #queryNotebook(token, access, name, text, values) {
+        return this.#queues.run(token, access, () => this.#query(name, text, [hash(token), ...values]));
     }
 
     async #query(name, text, values) {

@@ -9,4 +9,6 @@ export const LIMITS = {
     waitSeconds: 25,
     notebookBytes: 1024 * MIB,
     notebookRecords: 200_000,
+    notebookDevices: 1000,
+    transferBytes: 32 * MIB,
 };

@@ -1,6 +1,7 @@
 // The handlers under /notes.
-import { pipeline } from 'node:stream/promises';
+import { HttpError } from './errors.js';
 import { LIMITS } from './limits.js';
+import { encodePage } from './page_json.js';
 import { readBatch, readChange, readPull, readSeen, readToken } from './requests.js';
 
 /** Splits a batch's outcomes into runs whose conflicting records fit one page. */
@@ -17,8 +18,13 @@ function* inPages(outcomes) {
     yield run;
 }
 
-export function noteHandlers(database, wakeups) {
+const encodeJson = (value) => Buffer.from(JSON.stringify(value));
+const isEmptyPage = (page) => page.records.length === 0 && !page.deferred;
+
+export function noteHandlers(database, wakeups, budget) {
     async function write(request, changes) {
+        // The request lives until its response is sent, however long that stalls.
+        request.body = undefined;
         const { notebook, wrote, outcomes } = await database.push(readToken(request), readSeen(request), changes);
         if (wrote) wakeups.announce(notebook);
         return outcomes;
@@ -30,6 +36,15 @@ export function noteHandlers(database, wakeups) {
         return outcomes.map(({ id, revision }) =>
             revision ? { id, revision } : { id, conflict: true, record: records.shift() },
         );
+    }
+
+    async function* encodeResultPages(request, pages) {
+        const encodeElements = (results) => encodeJson(results).subarray(1, -1);
+        for (const [index, outcomes] of pages.entries()) {
+            yield Buffer.from(index === 0 ? '{"results":[' : ',');
+            yield resultsOf(request, outcomes).then(encodeElements);
+        }
+        yield Buffer.from(']}');
     }
 
     /** Looks again at each wake-up and once at the end. Meanwhile it holds no database connection. */
@@ -46,7 +61,7 @@ export function noteHandlers(database, wakeups) {
             for (;;) {
                 const woken = new Promise((resolve) => (wake = resolve));
                 const { page } = await look();
-                if (page.records.length > 0 || isOver || wakeups.closed || response.closed) return page;
+                if (!isEmptyPage(page) || isOver || wakeups.closed || response.closed) return page;
                 await woken;
                 if (response.closed) return page;
             }
@@ -59,28 +74,29 @@ export function noteHandlers(database, wakeups) {
     return {
         async pull(request, response) {
             const query = readPull(request);
-            const look = () => database.pull(readToken(request), query);
+            const look = () =>
+                budget.reservePage(query.bytes, (bytes) => database.pull(readToken(request), { ...query, bytes }));
             const { notebook, page } = await look();
-            const mustWait = page.records.length === 0 && query.wait > 0;
-            response.json(mustWait ? await awaitRecords(look, notebook, query.wait, response) : page);
+            const mustWait = isEmptyPage(page) && query.wait > 0;
+            budget.sendJson(
+                response,
+                encodePage(mustWait ? await awaitRecords(look, notebook, query.wait, response) : page),
+            );
         },
 
         async put(request, response) {
             const [{ revision, record }] = await resultsOf(request, await write(request, [readChange(request)]));
-            if (revision) response.json({ revision });
-            else response.status(409).json({ error: 'The note has changed since that revision.', record });
+            if (revision) return void response.json({ revision });
+            const conflict = new HttpError(409, 'conflict', 'The note has changed since that revision.', { record });
+            budget.sendJson(response.status(409), encodeJson(conflict));
         },
 
         // A thousand small changes can meet a thousand large records, so the answer is sent a page at a time.
         async batch(request, response) {
-            const [first, ...rest] = inPages(await write(request, readBatch(request)));
-            const results = await resultsOf(request, first);
-            if (rest.length === 0) return void response.json({ results });
-            await pipeline(async function* () {
-                yield JSON.stringify({ results }).slice(0, -2);
-                for (const run of rest) yield `,${JSON.stringify(await resultsOf(request, run)).slice(1, -1)}`;
-                yield ']}';
-            }, response.type('json'));
+            const pages = [...inPages(await write(request, readBatch(request)))];
+            if (pages.length === 1)
+                budget.sendJson(response, encodeJson({ results: await resultsOf(request, pages[0]) }));
+            else budget.sendJsonParts(response, encodeResultPages(request, pages));
         },
     };
 }

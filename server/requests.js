@@ -6,6 +6,7 @@ import { LIMITS } from './limits.js';
 const Revision = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const Count = v.pipe(v.string(), v.regex(/^\d{1,15}$/), v.transform(Number));
 const atMost = (most) => v.transform((number) => Math.min(number, most));
+const createLimitSchema = (max) => v.optional(v.pipe(Count, v.minValue(1), atMost(max)), String(max));
 const isBase64 = (text) =>
     text.length % 4 === 0 &&
     !/[^A-Za-z0-9+/]/.test(text.slice(0, -2)) &&
@@ -24,18 +25,25 @@ const Pull = v.object({
     ...Seen.entries,
     since: v.optional(Count, '0'),
     wait: v.optional(v.pipe(Count, atMost(LIMITS.waitSeconds)), '0'),
-    limit: v.optional(v.pipe(Count, v.minValue(1), atMost(LIMITS.pageRecords)), String(LIMITS.pageRecords)),
+    limit: createLimitSchema(LIMITS.pageRecords),
+    bytes: createLimitSchema(LIMITS.pageBytes),
+    inline: createLimitSchema(LIMITS.payloadBytes),
 });
 
 function read(schema, input) {
     const { success, output, issues } = v.safeParse(schema, input, { abortEarly: true });
     if (success) return output;
     const field = v.getDotPath(issues[0]);
-    throw new HttpError(400, field ? `The field ${field} is missing or malformed.` : 'The body must be a JSON object.');
+    throw new HttpError(
+        400,
+        'malformed',
+        field ? `The field ${field} is missing or malformed.` : 'The body must be a JSON object.',
+    );
 }
 
 function withinLimit(change) {
-    if (change?.payload?.length > LIMITS.payloadBytes) throw new HttpError(413, 'A payload may be 3 MiB at most.');
+    if (change?.payload?.length > LIMITS.payloadBytes)
+        throw new HttpError(413, 'too-large', 'A payload may be 3 MiB at most.');
     return change;
 }
 
@@ -52,7 +60,7 @@ export const readChange = (request) => read(Change, withinLimit({ ...request.bod
 export function readBatch({ body }) {
     if (Array.isArray(body?.changes)) {
         if (body.changes.length > LIMITS.batchChanges)
-            throw new HttpError(413, 'A batch may hold 1,000 changes at most.');
+            throw new HttpError(413, 'too-large', 'A batch may hold 1,000 changes at most.');
         body.changes.forEach(withinLimit);
     }
     return read(Batch, body).changes;

@@ -6,12 +6,18 @@ import { Wakeups } from './wakeups.js';
 
 const MIGRATE_RETRY_MS = 1000;
 const GRACE_MS = 10_000;
+// The largest payload takes 13 minutes at 32 kbit/s. Node's default would end the request after 5.
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /** Migrates and serves. Until PostgreSQL can be reached it answers 503 and keeps trying. Gives `{ url, stop }`. */
 export async function startServer(config) {
     const database = new Database(config.databaseUrl);
     const wakeups = new Wakeups(config.databaseUrl);
-    const server = createServer({ keepAliveTimeout: 65_000 }, createApp({ database, wakeups, config }));
+    const server = createServer(
+        { keepAliveTimeout: 65_000, requestTimeout: REQUEST_TIMEOUT_MS },
+        createApp({ database, wakeups, config }),
+    ).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
     let retryTimer = null;
     let lastTrouble = null;
     // Node doesn't count a connection that has sent nothing yet as idle, and would wait for it.

@@ -86,6 +86,25 @@ test('a page stops at its limit, at 1,000 records, or at about 4 MiB', async () 
     ]);
 });
 
+test('`bytes` shortens a page, but never to no record', async () => {
+    const client = await enrol(url);
+    await client.batch(times(5, () => newChange({}, 750)));
+    assert.equal((await client.pull('since=0&bytes=2500')).body.records.length, 2);
+    assert.equal((await client.pull('since=0&bytes=1')).body.records.length, 1);
+});
+
+test('a payload over `inline` bytes is listed as deferred', async () => {
+    const client = await enrol(url);
+    const [large, small] = [newChange({}, 750), newChange()];
+    await client.batch([large, small]);
+    assert.deepEqual((await client.pull('since=0&inline=999')).body, {
+        records: [{ id: small.id, revision: 2, deleted: false, payload: small.payload }],
+        deferred: [{ id: large.id, revision: 1, bytes: 1000 }],
+        revision: 2,
+        more: false,
+    });
+});
+
 test('a batch answers in order, however large the records that it meets', async () => {
     const client = await enrol(url);
     const stored = times(5, () => newChange({}, 2_000_000));
@@ -156,7 +175,7 @@ test('any body or query gives an answer or a 4xx with a sentence, and harms no r
         junk.map((secret) => () => stranger.call('POST', '/devices', { secret })),
         fc.oneof(fc.string(), fc.json()).map((body) => () => client.call('PUT', `/notes/${good.id}`, body)),
         fc.stringMatching(/^[%\w]{1,8}$/).map((id) => () => client.put(newChange({ id }))),
-        fc.tuple(fc.constantFrom('since', 'seen', 'limit', 'since=0&since'), fc.string()).map(
+        fc.tuple(fc.constantFrom('since', 'seen', 'limit', 'bytes', 'inline', 'since=0&since'), fc.string()).map(
             ([name, value]) =>
                 () =>
                     client.pull(`${name}=${value}`),

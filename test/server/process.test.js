@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { PG_MIGRATE_LOCK_ID } from 'node-pg-migrate';
+import pg from 'pg';
 import { createDatabase, spawnServer } from '../support/database.js';
 import { until } from '../support/fleet.js';
 import { clientOf, enrol, newChange } from '../support/http_client.js';
@@ -85,6 +87,25 @@ test('it answers 503 while PostgreSQL is away, then recovers, LISTEN included', 
     await sleep(200);
     await until(async () => (await database.sql(listeners)).length === 1);
     assert.ok(await wakes(await launch(), server));
+});
+
+test('it survives losing its database connection during a migration', async (context) => {
+    const { database, launch } = await setUp(context);
+    const line = await cuttableLine(context, database.url);
+    const lockHolder = new pg.Client(database.url);
+    await lockHolder.connect();
+    await lockHolder.query('SELECT pg_advisory_lock($1)', [PG_MIGRATE_LOCK_ID]);
+    const launching = launch(line.url);
+    const blockedSessions =
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
+    await until(async () => (await database.sql(blockedSessions)).length === 1);
+    line.cut();
+    line.isUp = true;
+    await lockHolder.end();
+
+    const server = await launching;
+    await until(async () => (await fetch(`${server.url}/health`)).ok);
+    assert.equal((await (await enrol(server.url)).put(newChange())).status, 200);
 });
 
 test('kill -9 under load loses no acknowledged write', async (context) => {

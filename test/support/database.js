@@ -6,7 +6,7 @@ import { readConfig } from '../../server/config.js';
 import { startServer } from '../../server/start.js';
 
 const TABLES = ['notebooks', 'devices', 'records'];
-const SETTINGS = { PORT: '0', CORS_ORIGIN: '*', SIGNUPS_PER_MINUTE: '1000000' };
+const SETTINGS = { PORT: '0', CORS_ORIGIN: '*', SIGNUPS_PER_MINUTE: '1000000', MAX_NOTEBOOKS: '1000000' };
 
 /** A throwaway database. */
 export async function createDatabase() {
