@@ -18,7 +18,8 @@ import Touchable from './touchable.js';
 
 /**
  * A panel on a dimmed page. It rises from the bottom, or with `centred` is a dialog. With `compact` it takes at most
- * half the screen, and the page stays readable. `headerActions` are controls shown before the close button.
+ * half the screen, and the page stays readable. `headerActions` are controls shown before the close button, and
+ * `subheader` is content that doesn't scroll.
  */
 export default function Sheet({
     title,
@@ -26,6 +27,7 @@ export default function Sheet({
     compact = false,
     closeLabel = 'Cancel',
     headerActions,
+    subheader,
     onDismiss,
     children,
 }) {
@@ -69,6 +71,7 @@ export default function Sheet({
                             <IconButton singleTap icon="close" label={closeLabel} onPress={() => onDismiss()} />
                         )}
                     </View>
+                    {subheader}
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[styles.content, !centred && { paddingBottom: insets.bottom + GUTTER }]}
