@@ -1,64 +1,83 @@
 import * as v from 'valibot';
 import { parseJson } from '../json.js';
-import { UserFacingError } from '../errors.js';
+import { createOfflineError, createResponseError } from './http_errors.js';
 
-const PATIENCE_MS = 10_000;
+export { SIGNED_OUT } from './http_errors.js';
 
-export const SIGNED_OUT = 'Sync unavailable: not signed in to cloud account';
+export const TIMEOUT_MS = 10_000;
 
-const UNAVAILABLE = ['unavailable', 'The server can’t be used right now. Check its address, or try again later.'];
-const BY_STATUS = {
-    400: ['refused', 'The server refused it.'],
-    401: ['token', SIGNED_OUT],
-    404: ['no-notebook', 'This server has no notebook for that sync key.'],
-    410: ['token', SIGNED_OUT],
-    413: ['refused', 'It is too large for the server.'],
-    429: ['unavailable', 'The server has had too many requests. Try again in a minute.'],
-    507: ['full', 'The cloud notebook is full.'],
-};
-
+/** Reads the stream rather than `response.text()`, which can't tell a slow download from a dead one. */
 async function readBody(response, onProgress) {
-    const decoder = new TextDecoder();
     const reader = response.body?.getReader();
-    let text = '';
-    for (let chunk; reader && !(chunk = await reader.read()).done; onProgress()) {
-        text += decoder.decode(chunk.value, { stream: true });
+    const chunks = [];
+    while (reader) {
+        onProgress();
+        const { done, value } = await reader.read();
+        if (done) break;
+        chunks.push(value);
     }
-    return text;
+    const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+    let offset = 0;
+    for (const chunk of chunks) {
+        bytes.set(chunk, offset);
+        offset += chunk.length;
+    }
+    return bytes.buffer;
 }
 
-/**
- * One JSON call, whose reply must fit `expect`. It gives up after ten seconds without progress, past any `extraMs`.
- * Every failure is a UserFacingError; its `cause` is `{ timedOut }` or the server's reply.
- */
-export async function call({ fetch, clock }, url, { method = 'GET', token, body, expect, extraMs = 0, signal }) {
+/** Returns `{ response, buffer }`. The headers must arrive within `timeoutMs`, and each chunk within TIMEOUT_MS. */
+async function fetchWithTimeout({ fetch, clock }, url, { timeoutMs, signal, ...options }) {
+    if (signal?.aborted) throw createOfflineError();
     const controller = new AbortController();
     const abort = () => controller.abort();
-    let cancelTimer = clock.after(PATIENCE_MS + extraMs, abort);
-    const restartTimer = () => {
+    // Expo's fetch on iOS stops observing the signal when the connection fails. If that happens before the first
+    // read of the body, the read never settles.
+    const aborted = new Promise((_, reject) => {
+        controller.signal.addEventListener('abort', () => reject(new Error('The request timed out or was aborted')));
+    });
+    let cancelTimer = clock.after(timeoutMs, abort);
+    function restartTimer() {
         cancelTimer();
-        cancelTimer = clock.after(PATIENCE_MS, abort);
-    };
-    const headers = { 'Cache-Control': 'no-store' };
-    if (token) headers.Authorization = `Bearer ${token}`;
-    if (body) headers['Content-Type'] = 'application/json';
+        cancelTimer = clock.after(TIMEOUT_MS, abort);
+    }
+    async function fetchResponse() {
+        const response = await fetch(url, { ...options, signal: controller.signal });
+        return { response, buffer: await readBody(response, restartTimer) };
+    }
 
-    let response, reply;
+    signal?.addEventListener('abort', abort);
     try {
-        if (signal?.aborted) abort();
-        signal?.addEventListener('abort', abort);
-        response = await fetch(url, { method, headers, body: body && JSON.stringify(body), signal: controller.signal });
-        restartTimer();
-        reply = parseJson(await readBody(response, restartTimer));
-    } catch {
-        const cause = { timedOut: controller.signal.aborted && !signal?.aborted };
-        throw new UserFacingError('offline', 'The server can’t be reached. Check its address and your connection.', {
-            cause,
-        });
+        return await Promise.race([fetchResponse(), aborted]);
+    } catch (error) {
+        throw createOfflineError(error);
     } finally {
         cancelTimer();
         signal?.removeEventListener('abort', abort);
     }
-    if (response.ok && v.is(expect, reply)) return reply;
-    throw new UserFacingError(...(BY_STATUS[response.status] ?? UNAVAILABLE), { cause: reply });
+}
+
+/**
+ * Sends `body` as JSON. The response must match `schema`, or have status 204 if there is no schema.
+ * `network` is `{ fetch, clock, decodeUtf8 }`. Every failure is a UserFacingError.
+ */
+export async function requestJson(
+    network,
+    url,
+    { method = 'GET', token, body, schema, timeoutMs = TIMEOUT_MS, signal },
+) {
+    const headers = { 'Cache-Control': 'no-store' };
+    if (token) headers.Authorization = `Bearer ${token}`;
+    if (body) headers['Content-Type'] = 'application/json';
+    const { response, buffer } = await fetchWithTimeout(network, url, {
+        method,
+        headers,
+        body: body && JSON.stringify(body),
+        // A redirect could resend the secret over plain http, to a host that address.js would reject.
+        redirect: 'manual',
+        timeoutMs,
+        signal,
+    });
+    const responseBody = buffer.byteLength > 0 ? parseJson(network.decodeUtf8(buffer)) : undefined;
+    if (schema ? response.ok && v.is(schema, responseBody) : response.status === 204) return responseBody;
+    throw createResponseError(response, responseBody);
 }

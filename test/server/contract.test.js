@@ -47,3 +47,17 @@ for (const [name, cloud] of [
         await assert.rejects(tablet.pull(0), { code: 'token' });
     });
 }
+
+test('a wrong path on the right server is blamed on the address, not the key', async () => {
+    const cloud = createHttpCloud({ fetch, clock: systemClock });
+    await assert.rejects(cloud.addDevice(`${url}/sync`, newSecret()), { code: 'address' });
+});
+
+test('a server at MAX_NOTEBOOKS gives the user a message that says what to do', async (context) => {
+    const fullServer = await startTestServer({ MAX_NOTEBOOKS: '0' });
+    context.after(fullServer.stop);
+    await assert.rejects(createHttpCloud({ fetch, clock: systemClock }).createNotebook(fullServer.url, newSecret()), {
+        code: 'full',
+        message: /takes no more notebooks.*MAX_NOTEBOOKS/,
+    });
+});
