@@ -1,120 +1,123 @@
-// Tools for a whole list. Headings stay put, and indented items travel with their parent.
-import { isBlank, reworkLines } from '../text/lines.js';
+// The line tools as a list offers them. Boxes, ticks and headings stay, and indented items travel with their parent.
+import { splitItems } from '../text/commas.js';
+import { toLowerCase } from '../text/letter_case.js';
+import { indentOf, mapLines } from '../text/lines.js';
+import { removeLineMarkers, removeQuotePrefix } from '../text/markers.js';
 import { plural } from '../text/plural.js';
-import { lineOrder, removeDuplicateLines, sortLines } from '../text/tidy.js';
+import { createSorter } from '../text/sort.js';
 import { LINE_TOOLS } from '../text/tools.js';
-import { asItem, isBulleted, progressOf, readChecklist, readRow, writeRow } from './checklist.js';
+import { hasBox, progressOf, readChecklist, readRow, setDone, writeChecklist } from './checklist.js';
+import { arrangeSiblings, transformRows } from './checklist_tree.js';
 
-const untick = (row) => (row.done ? { ...row, mark: ' ', done: false } : row);
-const reworkRows = (text, rework) => reworkLines(text, (lines) => rework(lines.map(readRow)).map(writeRow));
+const countItems = (text) => progressOf(readChecklist(text)).total;
 
-/** Passes each set of sibling items, as `{ row, children }`, through `arrange`. */
-function arrangeSiblings(text, arrange) {
-    return reworkRows(text, (rows) => {
-        const sections = [{ children: [] }];
-        let path = [sections[0]];
-        for (const row of rows) {
-            const node = { row, children: [] };
-            if (row.isItem) {
-                while (path.length > 1 && path.at(-1).row.depth >= row.depth) path.pop();
-                path.at(-1).children.push(node);
-                path.push(node);
-            } else {
-                sections.push(node);
-                path = [node];
-            }
-        }
-        const arranged = [];
-        const visit = ({ row, children }) => {
-            if (row) arranged.push(row);
-            (children.length > 1 ? arrange(children) : children).forEach(visit);
-        };
-        sections.forEach(visit);
-        return arranged;
-    });
+function sortItems(text, context) {
+    const sort = createSorter(context);
+    return arrangeSiblings(text, (nodes) => sort(nodes, ({ row }) => row.words.trim()));
 }
 
-function sortItems(text, { locale, direction }) {
-    const order = lineOrder(locale, direction);
-    return arrangeSiblings(text, (items) => items.sort((a, b) => order(a.row.words.trim(), b.row.words.trim())));
-}
-
-function removeDuplicateItems(text) {
-    return arrangeSiblings(text, (items) => {
-        const firsts = new Map();
-        for (const item of items) {
-            const words = item.row.words.trim();
-            const first = firsts.get(words);
-            if (!first) {
-                firsts.set(words, item);
+/** A duplicate's children go to the item that is kept, which stays done only if all its duplicates were. */
+function removeDuplicateItems(text, getKey) {
+    return arrangeSiblings(text, (nodes) => {
+        const keptByKey = new Map();
+        for (const node of nodes) {
+            const key = getKey(node.row.words.trim());
+            const kept = keptByKey.get(key);
+            if (!kept) {
+                keptByKey.set(key, node);
                 continue;
             }
-            for (const child of item.children) first.children.push(child);
-            if (!item.row.done) first.row = untick(first.row);
+            for (const child of node.children) kept.children.push(child);
+            if (!node.row.done) kept.row = setDone(kept.row, false);
         }
-        return [...firsts.values()];
+        return [...keptByKey.values()];
     });
 }
 
-function moveDoneToBottom(text) {
-    return arrangeSiblings(text, (items) => items.sort((a, b) => a.row.done - b.row.done));
+function splitItemsAtCommas(text) {
+    function splitRow(row) {
+        const parts = row.isItem ? splitItems(row.words) : [];
+        return parts.length > 0 ? parts.map((words) => ({ ...row, gap: row.gap || ' ', words })) : row;
+    }
+    return transformRows(text, (rows) => rows.flatMap(splitRow));
 }
 
-/** With nothing selected, headings stay: lines that end in a colon, and a first line set apart from the rest. */
-function makeItems(text, { selected }) {
-    return reworkLines(text, (lines) => {
-        const named = lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
+/** Runs `run` on the rows' words without their boxes. It must keep each line, except for blank ones at the end. */
+function transformWords(text, run) {
+    const rows = readChecklist(text);
+    const lines = run(rows.map((row) => row.words).join('\n')).split('\n');
+    const rowCount = Math.max(lines.length, rows.findLastIndex((row) => row.isItem) + 1);
+    function setWords(row, index) {
+        const words = lines[index] ?? '';
+        // A box that touches "(" would be read as a Markdown link.
+        return { ...row, words, gap: row.gap || (words.startsWith('(') ? ' ' : '') };
+    }
+    return writeChecklist(rows.slice(0, rowCount).map(setWords));
+}
+
+function removeMarkersAroundBoxes(text) {
+    const removeMarkers = (words) => mapLines(words, (line) => (hasBox(line) ? line : removeLineMarkers(line)));
+    return transformWords(mapLines(text, removeQuotePrefix), removeMarkers);
+}
+
+const onWords = (tool) => ({ run: (text, context) => transformWords(text, (words) => tool.run(words, context)) });
+
+/** Among items, every other line is shown as a heading, so only an indented one can be the rest of a wrapped item. */
+const isHeadingAmongItems = (line) => indentOf(line) === '' && !readRow(line).isItem;
+
+function keepHeadingsApart(tool, hasItems) {
+    function run(text, context) {
+        const nameIndex = context.before === '' ? 0 : -1;
         const isHeading = (line, index) =>
-            !isBulleted(line) && ((index === 0 && named) || line.trimEnd().endsWith(':'));
-        return lines.map((line, index) =>
-            isBlank(line) || (!selected && isHeading(line, index)) ? line : asItem(line),
-        );
-    });
+            hasItems ? isHeadingAmongItems(line) : index === nameIndex || /[:：]$/.test(line.trimEnd().slice(-1));
+        return tool.run(text, { ...context, isHeading });
+    }
+    return { run };
 }
 
-const count = (text) => progressOf(readChecklist(text));
-const itemsGained = (before, after) => count(after).total - count(before).total;
+const SORT_BY_ITEM = { run: sortItems, report: (before) => `Sorted ${plural(countItems(before), 'item')}` };
+const reportDuplicates = (before, after) =>
+    `Removed ${plural(countItems(before) - countItems(after), 'duplicate item')}`;
 
-export const LIST_ACTIONS = [
-    {
-        title: 'Make items',
-        icon: 'format-list-checkbox',
-        run: makeItems,
-        report: (before, after) => `Made ${plural(itemsGained(before, after), 'item')}`,
-    },
-    {
-        title: 'Move done to bottom',
-        icon: 'format-vertical-align-bottom',
-        run: moveDoneToBottom,
-        report: () => 'Moved done items to the bottom',
-    },
-    {
-        title: 'Clear done',
-        icon: 'broom',
-        run: (text) => reworkRows(text, (rows) => rows.filter((row) => !row.done)),
-        report: (before) => `Cleared ${plural(count(before).done, 'done item')}`,
-    },
-    {
-        title: 'Untick all',
-        icon: 'checkbox-multiple-blank-outline',
-        run: (text) => reworkRows(text, (rows) => rows.map(untick)),
-        report: (before) => `Unticked ${plural(count(before).done, 'item')}`,
-    },
-].map((action) => ({ ...action, byLine: true }));
+/** By tool id, what replaces parts of that tool where there are items. A tool that is not here is not offered. */
+const ITEM_OVERRIDES = {
+    'sort-az': () => SORT_BY_ITEM,
+    'sort-za': () => SORT_BY_ITEM,
+    dedupe: () => ({ run: (text) => removeDuplicateItems(text, (words) => words), report: reportDuplicates }),
+    'dedupe-any-case': () => ({
+        run: (text, context) => removeDuplicateItems(text, (words) => toLowerCase(words, context)),
+        report: reportDuplicates,
+    }),
+    markers: () => ({ run: removeMarkersAroundBoxes }),
+    'blank-lines': () => ({}),
+    'split-commas': () => ({
+        run: splitItemsAtCommas,
+        report: (_before, after) => `Split into ${plural(countItems(after), 'item')}`,
+    }),
+    reverse: () => ({
+        run: (text) => arrangeSiblings(text, (nodes) => nodes.reverse()),
+        report: (before) => `Reversed ${plural(countItems(before), 'item')}`,
+    }),
+    join: (tool) => keepHeadingsApart(tool, true),
+    'mend-hyphens': (tool) => keepHeadingsApart(tool, true),
+    trim: onWords,
+    emoji: onWords,
+    punctuation: onWords,
+    uppercase: onWords,
+    lowercase: onWords,
+    capitalise: onWords,
+};
 
-const BY_ITEM = new Map([
-    [sortLines, { run: sortItems, report: (before) => `Sorted ${plural(count(before).total, 'item')}` }],
-    [
-        removeDuplicateLines,
-        {
-            run: removeDuplicateItems,
-            report: (before, after) => `Removed ${plural(itemsGained(after, before), 'duplicate item')}`,
-        },
-    ],
-]);
+const TOOLS_WITH_ITEMS = LINE_TOOLS.filter(({ id }) => id in ITEM_OVERRIDES).map((tool) => ({
+    ...tool,
+    ...ITEM_OVERRIDES[tool.id](tool),
+}));
 
-/** Where there are items and nothing is selected, Sort and Remove duplicate lines go by item. */
-export function listLineTools(text, selection) {
-    if (selection.start !== selection.end || count(text).total === 0) return LINE_TOOLS;
-    return LINE_TOOLS.map((tool) => ({ ...tool, ...BY_ITEM.get(tool.run) }));
+const TOOLS_WITHOUT_ITEMS = LINE_TOOLS.map((tool) =>
+    tool.id === 'join' ? { ...tool, ...keepHeadingsApart(tool, false) } : tool,
+);
+
+/** Returns the line tools for a list note with this `text`. */
+export function listLineTools(text) {
+    return countItems(text) > 0 ? TOOLS_WITH_ITEMS : TOOLS_WITHOUT_ITEMS;
 }

@@ -18,3 +18,13 @@ export function firstCharacters(text, count) {
 export function detach(text) {
     return JSON.parse(JSON.stringify(text));
 }
+
+/** Returns the code point that starts at `offset` as a string, or '' at the end of `text`. */
+export function getCharacterAt(text, offset) {
+    return text.slice(offset, offset + (splitsPair(text, offset + 1) ? 2 : 1));
+}
+
+/** Returns the code point that ends at `offset` as a string, or '' at the start of `text`. */
+export function getCharacterBefore(text, offset) {
+    return text.slice(Math.max(0, offset - (splitsPair(text, offset - 1) ? 2 : 1)), offset);
+}

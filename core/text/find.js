@@ -1,23 +1,35 @@
 import { createTooLargeError } from '../errors.js';
 import { splitsPair } from './characters.js';
 import { lineEnd } from './lines.js';
+import { createMatcher } from './matcher.js';
 import { CAP_BYTES } from './measure.js';
 
-const literal = (query) => new RegExp(query.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&'), 'giu');
-
-/** Where each match starts. Every match is as long as the query. */
-export function findMatches(text, query) {
+/** Returns the rising offsets of the matches of `query`, as `{ starts, ends }`. Matches don't overlap, and accents count. */
+export function findMatches(text, query, { matchCase = false, wholeWord = false } = {}) {
+    const findNext = createMatcher(query, { sensitivity: matchCase ? 'variant' : 'accent', wholeWord });
     const starts = [];
-    if (query === '') return starts;
-    for (const search = literal(query); search.test(text);) starts.push(search.lastIndex - query.length);
-    return starts;
+    const ends = [];
+    for (let match = findNext(text); match; match = findNext(text, match.end)) {
+        starts.push(match.start);
+        ends.push(match.end);
+    }
+    return { starts, ends };
 }
 
-/** Refuses a result that can't fit before building it: a million matches can ask for gigabytes. */
-export function replaceMatches(text, query, replacement) {
-    const growth = findMatches(text, query).length * (replacement.length - query.length);
-    if (growth > CAP_BYTES) throw createTooLargeError();
-    return text.replace(literal(query), () => replacement);
+/** Returns `{ text, changedCount }` after replacing `matches`. A match that already equals `replacement` is not counted. */
+export function replaceMatches(text, { starts, ends }, replacement) {
+    const pieces = [];
+    let changedCount = 0;
+    let { length } = text;
+    starts.forEach((start, index) => {
+        pieces.push(text.slice(ends[index - 1] ?? 0, start));
+        length += replacement.length - (ends[index] - start);
+        if (text.slice(start, ends[index]) !== replacement) changedCount++;
+    });
+    pieces.push(text.slice(ends.at(-1) ?? 0));
+    // Checked before joining, because a million matches can ask for gigabytes.
+    if (length > Math.max(CAP_BYTES, text.length)) throw createTooLargeError();
+    return { text: pieces.join(replacement), changedCount };
 }
 
 /** The index of the first of the rising `offsets` that is at least `offset`. */

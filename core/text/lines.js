@@ -7,7 +7,7 @@ export function lineEnd(text, offset) {
     return end === -1 ? text.length : end;
 }
 
-export const isBlank = (line) => !/\S/.test(line);
+export const isBlank = (line) => line.trim() === '';
 
 export const indentOf = (line) => /^[ \t]*/.exec(line)[0];
 
@@ -23,6 +23,9 @@ export function reworkLines(text, rework) {
     const lines = rework((closed ? text.slice(0, -1) : text).split('\n'));
     return lines.join('\n') + (closed && lines.length > 0 ? '\n' : '');
 }
+
+/** Replaces each line of `text` with `transform(line, index)`. */
+export const mapLines = (text, transform) => text.split('\n').map(transform).join('\n');
 
 /** The first `count` lines that aren't blank, trimmed. */
 export function leadingLines(text, count) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { LIST_ACTIONS } from '../../../core/kinds/checklist_tools.js';
+import { LIST_ACTIONS } from '../../../core/kinds/checklist_actions.js';
 import { applyChange, caretAt } from '../../../core/text/change.js';
 import { indent, moveLinesDown, moveLinesUp, outdent } from '../../../core/text/line_keys.js';
 import { wholeLines } from '../../../core/text/lines.js';

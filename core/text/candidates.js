@@ -1,0 +1,72 @@
+// Compiles the start of a query to character classes, so that the engine can skip text without normalising it.
+// The pattern may match more than the query does, and never less.
+import { COMBINING, findClusterEnd, normalizeForSearch, splitClusters } from './normalize.js';
+
+const MAX_PREFIX_LENGTH = 8;
+
+// The blocks in which normalisation changes a character, other than Hangul syllables. A test checks every code point.
+// prettier-ignore
+const VARIANT_BLOCKS = [
+    [0x9, 0x9], [0x20, 0x33ff], [0xa640, 0xa7ff], [0xab30, 0xabbf], [0xf900, 0xffef], [0x10400, 0x107bf],
+    [0x10c80, 0x10d8f], [0x11080, 0x1195f], [0x16100, 0x1613f], [0x16d40, 0x16edf], [0x1ccd6, 0x1ccf9],
+    [0x1d15e, 0x1d1c0], [0x1d400, 0x1d7ff], [0x1e030, 0x1e08f], [0x1e900, 0x1e943], [0x1ee00, 0x1eeff],
+    [0x1f100, 0x1f2ff], [0x1fbf0, 0x1fbf9], [0x2f800, 0x2fa1d],
+];
+
+// What can stand between two letters of a match: COMBINING characters and their compatibility forms, vowel points,
+// invisible characters, and surrogates.
+const FILLER =
+    `[${COMBINING}` +
+    String.raw`\xAD\u05C4-\u05C7\u0610-\u061C\u0640\u0730-\u074A\u115F\u17B4\u17B5\u180B-\u180F\u200B-\u200F` +
+    String.raw`\u202A-\u202E\u2060-\u206F\u3131-\u318E\uD800-\uDFFF\uFCF2-\uFCF4\uFE70-\uFE7F\uFEFF\uFFA0-\uFFF8]`;
+
+/** Maps a base letter to the characters that normalise to it alone (`single`), or to it among others (`multiple`). */
+let variantsByBase = null;
+
+function buildVariantTable() {
+    const characters = [];
+    for (const [first, last] of VARIANT_BLOCKS) {
+        for (let code = first; code <= last; code++) characters.push(String.fromCodePoint(code));
+    }
+    // One call for all characters, because on Android each normalisation is a call into Java.
+    const normalizedForms = normalizeForSearch(characters.join('\n'), 'base').split('\n');
+    const table = new Map();
+    normalizedForms.forEach((normalized, index) => {
+        if (normalized === characters[index]) return;
+        const isMultiple = findClusterEnd(normalized, 0) < normalized.length;
+        for (const base of normalized) {
+            if (!table.has(base)) table.set(base, { single: [], multiple: [] });
+            table.get(base)[isMultiple ? 'multiple' : 'single'].push(characters[index]);
+        }
+    });
+    return table;
+}
+
+const escapeCode = (code) => `\\u${code.toString(16).padStart(4, '0')}`;
+
+/** Returns a class that has the first UTF-16 unit of each of `characters`. */
+function createClass(characters) {
+    const ranges = [];
+    for (const code of characters.map((character) => character.charCodeAt(0)).sort((a, b) => a - b)) {
+        const range = ranges.at(-1);
+        if (range && code - range.last <= 1) range.last = code;
+        else ranges.push({ first: code, last: code });
+    }
+    return `[${ranges.map(({ first, last }) => `${escapeCode(first)}-${escapeCode(last)}`).join('')}]`;
+}
+
+function compileClusters([cluster, ...rest]) {
+    const [base = cluster] = normalizeForSearch(cluster, 'base');
+    const { single = [], multiple = [] } = variantsByBase.get(base) ?? {};
+    const letterClass = createClass([cluster, cluster.normalize('NFC'), base, ...single, ...multiple]);
+    if (rest.length === 0) return letterClass;
+    // The pattern accepts, without reading on, a filler or a character such as ß or ﬁ that covers several letters.
+    const afterMultiple = multiple.length > 0 ? `|(?<=${createClass(multiple)})` : '';
+    return `${letterClass}(?:${compileClusters(rest)}|${FILLER}${afterMultiple})`;
+}
+
+/** Returns a global pattern that matches wherever text that normalises to `needle` can start. */
+export function compileCandidatePattern(needle) {
+    variantsByBase ??= buildVariantTable();
+    return new RegExp(compileClusters(splitClusters(needle).slice(0, MAX_PREFIX_LENGTH)), 'g');
+}
