@@ -6,6 +6,7 @@ const MAX_CACHE_BYTES = 32_000_000;
 const CACHE_ENTRY_OVERHEAD_BYTES = 100;
 const MAX_PAGE_NOTES = 250;
 const MAX_PAGE_LENGTH = 500_000;
+const PROGRESS_INTERVAL_MS = 150;
 
 const getCacheBytes = (textLength) => 2 * textLength + CACHE_ENTRY_OVERHEAD_BYTES;
 
@@ -38,6 +39,17 @@ function matchNote({ findMatch }, summary, text) {
     }
     const { line, start, end } = isLocked ? { line: null } : createExcerpt(text, inText);
     return { id, summary, isPhrase: inText.isPhrase, match: { line, start, end, isInTitle: false, selection } };
+}
+
+/** Returns `reportProgress(results)`, which passes the first results to `onProgress` at once, and later ones at intervals. */
+function createProgressReporter(clock, onProgress) {
+    let last = { time: clock.elapsed(), count: null };
+    return (results) => {
+        const isDue = clock.elapsed() - last.time >= PROGRESS_INTERVAL_MS || (!last.count && results.length > 0);
+        if (!isDue || results.length === last.count) return;
+        last = { time: clock.elapsed(), count: results.length };
+        onProgress?.([...results]);
+    };
 }
 
 /** Searches the notebook. It caches texts up to MAX_CACHE_BYTES, and keeps nothing about a locked note's text. */
@@ -76,7 +88,7 @@ export class Search {
     /**
      * Resolves to `{ results, unreadableCount }`, or to null if `signal` aborts. Each result is
      * `{ id, summary, isPhrase, match }`, in list order, where `match` is `{ line, start, end, isInTitle, selection }`.
-     *   onProgress(results)  receives the results so far, whenever there are more
+     *   onProgress(results)  receives the results so far
      *   unlockedKeysBySalt   lets the search read the locked journal entries that these keys open
      */
     async run(query, { signal, onProgress, unlockedKeysBySalt } = {}) {
@@ -87,10 +99,10 @@ export class Search {
         this.#misses = { terms, ids: missedIds };
 
         const yieldIfDue = createPacer(this.#clock);
+        const reportProgress = createProgressReporter(this.#clock, onProgress);
         const results = [];
         let unreadableCount = 0;
         for (const page of splitIntoPages(this.#notebook.listSummaries().filter(({ id }) => !missedIds.has(id)))) {
-            const previousCount = results.length;
             const items = await this.#readPage(page, { signal, unlockedKeysBySalt });
             if (signal?.aborted) return null;
             for (const { summary, text } of items) {
@@ -99,7 +111,7 @@ export class Search {
                 if (result) results.push(result);
                 else if (this.#isCacheable(summary, text)) missedIds.add(summary.id);
             }
-            if (results.length > previousCount) onProgress?.([...results]);
+            reportProgress(results);
             await yieldIfDue();
         }
         return signal?.aborted ? null : { results, unreadableCount };

@@ -1,56 +1,92 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { Text } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
 import Label from '../../../components/label.js';
 import List from '../../../components/list.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useWritingStyle } from '../../../contexts/services_context.js';
 import { firstFrom, rowStarts, rowText } from '../../../core/text/find.js';
-import { GUTTER } from '../../../palette.js';
+import { COLUMN, GUTTER } from '../../../palette.js';
 
-const LONGEST_ROW = 240;
+// The advance of the monospaced font, as a fraction of its size.
+const CHARACTER_WIDTH_RATIO = 0.6;
 
-/** The note as a list of lines, since a native field can neither mark a match nor scroll to one. */
-export default function FoundLines({ text, matches, length, current }) {
+const getRowIndex = (starts, offset) => firstFrom(starts, offset + 1) - 1;
+
+/**
+ * The note as a list of rows, since a native field can't mark matches. A row is one line on the screen, so that
+ * scrolling to it shows its match in a view of any height.
+ */
+export default function FoundLines({ text, matches, currentIndex, initialOffset, onPressMatch }) {
     const styles = useStyles();
     const writing = useWritingStyle();
-    const list = useRef(null);
-    const starts = useMemo(() => rowStarts(text, LONGEST_ROW), [text]);
+    const { width, fontScale } = useWindowDimensions();
+    const listRef = useRef(null);
+    const [viewHeight, setViewHeight] = useState(0);
+    const [isLoaded, setLoaded] = useState(false);
+    const textWidth = Math.min(width, COLUMN.maxWidth) - 2 * GUTTER;
+    const columnCount = Math.max(4, Math.floor(textWidth / (writing.fontSize * fontScale * CHARACTER_WIDTH_RATIO)));
+    const starts = useMemo(() => rowStarts(text, columnCount), [text, columnCount]);
+    const currentRow = currentIndex === -1 ? null : getRowIndex(starts, matches.starts[currentIndex]);
+    const [initialRow] = useState(() => currentRow ?? getRowIndex(starts, initialOffset));
 
+    // `viewHeight` changes when the keyboard or the Replace row appears.
     useEffect(() => {
-        if (current === undefined) return;
-        const index = firstFrom(starts, current + 1) - 1;
-        // A row taller than the view is shown at the part where the match is.
-        const viewPosition = 0.2 + (0.7 * (current - starts[index])) / LONGEST_ROW;
-        list.current.scrollToIndex({ index, viewPosition, animated: false });
-    }, [starts, current]);
+        if (!isLoaded || currentRow === null) return;
+        listRef.current.scrollToIndex({ index: currentRow, viewPosition: 0.25, animated: false });
+    }, [isLoaded, currentRow, currentIndex, viewHeight]);
 
-    function renderRow({ item: start, index }) {
-        const row = rowText(text, starts, index);
+    function renderRow({ item: rowStart, index: rowIndex }) {
+        const row = rowText(text, starts, rowIndex);
+        const rowEnd = starts[rowIndex + 1] ?? text.length;
+        const firstIndex = firstFrom(matches.ends, rowStart + 1);
         const pieces = [];
-        let at = 0;
-        for (let next = firstFrom(matches, start - length + 1); matches[next] < start + row.length; next++) {
-            const from = Math.max(0, matches[next] - start);
-            const isCurrent = matches[next] === current;
-            pieces.push(row.slice(at, from));
-            at = matches[next] + length - start;
+        let column = 0;
+        for (let index = firstIndex; matches.starts[index] < rowEnd; index++) {
+            const startColumn = Math.max(0, matches.starts[index] - rowStart);
+            const isCurrent = index === currentIndex;
+            pieces.push(row.slice(column, startColumn));
+            column = matches.ends[index] - rowStart;
+            const hasLineBreak = column > row.length && text[rowEnd - 1] === '\n';
             pieces.push(
-                <Text key={from} aria-current={isCurrent} style={isCurrent ? styles.current : styles.match}>
-                    {row.slice(from, at)}
+                <Text
+                    key={startColumn}
+                    testID={isCurrent ? 'current-match' : 'match'}
+                    style={isCurrent ? styles.current : styles.match}
+                    onPress={() => onPressMatch(index)}
+                >
+                    {row.slice(startColumn, column)}
+                    {hasLineBreak && '↵'}
                 </Text>,
             );
         }
         return (
-            <Label style={writing}>
+            <Label
+                suppressHighlighting
+                style={writing}
+                onPress={pieces.length > 0 ? () => onPressMatch(firstIndex) : undefined}
+            >
                 {pieces}
-                {row === '' ? ' ' : row.slice(at)}
+                {row === '' ? ' ' : row.slice(column)}
             </Label>
         );
     }
 
-    return <List ref={list} tabIndex={0} data={starts} renderItem={renderRow} contentContainerStyle={styles.content} />;
+    return (
+        <View style={styles.view} onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}>
+            <List
+                ref={listRef}
+                data={starts}
+                initialScrollIndex={initialRow}
+                renderItem={renderRow}
+                contentContainerStyle={styles.content}
+                onLoad={() => setLoaded(true)}
+            />
+        </View>
+    );
 }
 
 const useStyles = themed((palette) => ({
+    view: { flex: 1 },
     content: { paddingHorizontal: GUTTER, paddingBottom: 8 },
     match: { backgroundColor: palette.match },
     current: { backgroundColor: palette.button, color: palette.onButton },

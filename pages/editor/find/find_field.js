@@ -1,0 +1,45 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Input, { EXACT_TYPING } from '../../../components/input.js';
+import { useServices } from '../../../contexts/services_context.js';
+import { applyChange, caretAt } from '../../../core/text/change.js';
+import { MONO } from '../../../palette.js';
+
+/** One of Find's two fields. Its `ref` has `insertText(text)`, which replaces the field's selection. */
+export default function FindField({ ref, value, onChangeText, ...props }) {
+    const { focus } = useServices();
+    const inputRef = useRef(null);
+    const selectionRef = useRef(null);
+    const pendingCaretRef = useRef(null);
+
+    useImperativeHandle(ref, () => ({
+        insertText(insert) {
+            const { start, end } = selectionRef.current ?? caretAt(value.length);
+            selectionRef.current = pendingCaretRef.current = caretAt(Math.min(start, value.length) + insert.length);
+            inputRef.current.focus();
+            onChangeText(applyChange(value, { from: start, to: end, insert }));
+        },
+    }));
+
+    useLayoutEffect(() => {
+        if (pendingCaretRef.current) focus.select(inputRef.current, pendingCaretRef.current);
+        pendingCaretRef.current = null;
+    }, [focus, value]);
+
+    return (
+        <Input
+            {...EXACT_TYPING}
+            {...props}
+            ref={inputRef}
+            blurOnSubmit={false}
+            value={value}
+            style={styles.input}
+            onChangeText={onChangeText}
+            onSelectionChange={({ nativeEvent }) => (selectionRef.current = nativeEvent.selection)}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    input: { flex: 1, width: 0, paddingHorizontal: 12, fontFamily: MONO },
+});

@@ -1,0 +1,103 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Announcement from '../../../components/announcement.js';
+import IconButton from '../../../components/icon_button.js';
+import Label from '../../../components/label.js';
+import Sheet from '../../../components/sheet.js';
+import SwitchRow from '../../../components/switch_row.js';
+import { themed } from '../../../contexts/palette_context.js';
+import { useObserved, useServices } from '../../../contexts/services_context.js';
+import { getUserMessage } from '../../../core/errors.js';
+import { describeScope } from '../../../core/text/tools.js';
+import { GUTTER } from '../../../palette.js';
+import ToolGroup from './tool_group.js';
+
+/** Returns `[title, tools]` pairs: the ungrouped line tools, the kind's own actions, then the other groups. */
+function groupTools(kind, text) {
+    const groups = new Map([
+        ['', []],
+        ['Items', kind.actions],
+    ]);
+    for (const tool of kind.lineTools(text)) {
+        const { group = '' } = tool;
+        groups.set(group, [...(groups.get(group) ?? []), tool]);
+    }
+    return [...groups].filter(([, tools]) => tools.length > 0);
+}
+
+/** Stays open while tools run on `note`, and says what each one did. */
+export default function ToolsSheet({ note, onClose }) {
+    const styles = useStyles();
+    const { diagnostics } = useServices();
+    const text = useObserved(note, () => note.text);
+    const kind = useObserved(note, () => note.kind);
+    const selection = useObserved(note, () => note.selection);
+    const canUndo = useObserved(note, ({ buffer }) => buffer.history.canUndo);
+    const canRedo = useObserved(note, ({ buffer }) => buffer.history.canRedo);
+    const [skipFirstLine, setSkipFirstLine] = useState(false);
+    // `sequence` remounts the announcement, so that a repeated message is spoken again.
+    const [outcome, setOutcome] = useState({ sequence: 0 });
+    const groups = useMemo(() => groupTools(kind, text), [kind, text]);
+
+    const showOutcome = (message, tone = 'ink') => setOutcome({ message, tone, sequence: outcome.sequence + 1 });
+
+    function runTool(tool) {
+        try {
+            showOutcome(note.runTool(tool, { skipFirstLine }));
+        } catch (error) {
+            diagnostics.recordError('tool', error);
+            showOutcome(getUserMessage(error), 'danger');
+        }
+    }
+
+    function undo() {
+        note.undo();
+        showOutcome('Undone');
+    }
+
+    function redo() {
+        note.redo();
+        showOutcome('Redone');
+    }
+
+    return (
+        <Sheet
+            compact
+            title="Tools"
+            closeLabel="Close tools"
+            headerActions={
+                <>
+                    <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={undo} />
+                    <IconButton icon="redo" label="Redo" disabled={!canRedo} onPress={redo} />
+                </>
+            }
+            subheader={
+                <View style={styles.status}>
+                    <Label type="detail" tone="accent">
+                        {describeScope(text, selection, { skipFirstLine })}
+                    </Label>
+                    <Announcement key={outcome.sequence} role="status" message={outcome.message} tone={outcome.tone} />
+                </View>
+            }
+            onDismiss={onClose}
+        >
+            {selection.start === selection.end && (
+                <SwitchRow
+                    label="Skip first line"
+                    value={skipFirstLine}
+                    style={styles.switch}
+                    onChange={setSkipFirstLine}
+                />
+            )}
+            {groups.map(([title, tools]) => (
+                <ToolGroup key={title} title={title} tools={tools} onRun={runTool} />
+            ))}
+        </Sheet>
+    );
+}
+
+const useStyles = themed((palette) => ({
+    // It has room for both lines from the start, so that the tools don't move when an outcome appears.
+    status: { minHeight: 48, paddingHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: palette.rule },
+    switch: { marginBottom: -16 },
+}));
