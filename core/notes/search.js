@@ -74,6 +74,10 @@ export class Search {
         return this.#cacheBytes;
     }
 
+    lineFor() {
+        return null;
+    }
+
     /** Fills the cache ahead of a search, and stops when one starts. */
     async prepare() {
         const runCount = ++this.#runCount;

@@ -46,3 +46,10 @@ export function useSearchResults(query) {
     const status = outcome.query === query ? outcome.status : 'searching';
     return { status, results, unreadableCount: outcome.unreadableCount };
 }
+
+export function useSearch(summaries, query) {
+    const { status, results } = useSearchResults(query);
+    const isSearching = query.trim() !== '';
+    const found = useMemo(() => results.map(({ summary }) => summary), [results]);
+    return { isSearching, found: isSearching ? found : summaries, failed: status === 'failed' };
+}
