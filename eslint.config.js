@@ -76,4 +76,8 @@ export default defineConfig([
     },
     { files: ['{server,test,bench,dev,plugins}/**', '*.config.js'], languageOptions: { globals: globals.node } },
     { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
+    {
+        files: ['test/hermes/runtime/**'],
+        languageOptions: { globals: { HermesInternal: false, launchOptions: false } },
+    },
 ]);
