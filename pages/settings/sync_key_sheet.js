@@ -4,11 +4,14 @@ import Label from '../../components/label.js';
 import Sheet from '../../components/sheet.js';
 import { useCopy } from '../../components/use_copy.js';
 import { themed } from '../../contexts/palette_context.js';
+import { useServices } from '../../contexts/services_context.js';
+import { formatSetupCode } from '../../core/sync/setup_code.js';
 import { CORNER, GUTTER, MONO } from '../../palette.js';
 
-export default function SyncKeySheet({ syncKey, onClose }) {
+export default function SyncKeySheet({ address, syncKey, onClose }) {
     const styles = useStyles();
     const copy = useCopy();
+    const { sync } = useServices();
     return (
         <Sheet title="Your sync key" onDismiss={onClose}>
             <Label>
@@ -18,9 +21,18 @@ export default function SyncKeySheet({ syncKey, onClose }) {
             <Label testID="sync-key" style={styles.key}>
                 {syncKey}
             </Label>
+            <Label type="detail" tone="muted">
+                The set-up code holds this key and the server’s address. On your other device, turn on Cloud sync and
+                paste it.
+            </Label>
+            <Button
+                title="Copy set-up code"
+                icon="content-copy"
+                onPress={() => copy(formatSetupCode(address ?? sync.state.value.address, syncKey))}
+            />
             <ButtonRow>
-                <Button title="Copy" look="quiet" onPress={() => copy(syncKey)} />
-                <Button title="Done" onPress={onClose} />
+                <Button title="Copy key" look="quiet" onPress={() => copy(syncKey)} />
+                <Button title="Done" look="quiet" onPress={onClose} />
             </ButtonRow>
         </Sheet>
     );

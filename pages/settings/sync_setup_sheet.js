@@ -9,9 +9,17 @@ import Sheet from '../../components/sheet.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useServices } from '../../contexts/services_context.js';
 import { useSubmission } from '../../contexts/use_submission.js';
+import { findSetupCode } from '../../core/sync/setup_code.js';
+import { findChange } from '../../core/text/change.js';
 import { MONO } from '../../palette.js';
 
-const FIELD_AT_FAULT = { address: 'address', offline: 'address', key: 'key', 'no-notebook': 'key' };
+const FIELDS_BY_ERROR_CODE = {
+    address: 'address',
+    offline: 'address',
+    unavailable: 'address',
+    key: 'key',
+    'no-notebook': 'key',
+};
 const REPLACE = {
     title: 'Replace the earlier key?',
     message:
@@ -23,15 +31,33 @@ const REPLACE = {
 export default function SyncSetupSheet({ earlier, onClose }) {
     const { sync, syncAddress } = useServices();
     const { present } = useOverlays();
-    const { submit, busy, failure } = useSubmission();
+    const { submit, busy, failure: lastFailure } = useSubmission();
     const [address, setAddress] = useState(earlier?.address || sync.state.value.address || syncAddress);
     const [key, setKey] = useState('');
     const [isJoining, setJoining] = useState(false);
-    const field = FIELD_AT_FAULT[failure?.code];
-    const atFault = field === 'key' && !isJoining ? undefined : field;
+    const [isEditedSinceSubmit, setEditedSinceSubmit] = useState(false);
+    const failure = isEditedSinceSubmit ? undefined : lastFailure;
+    const field = FIELDS_BY_ERROR_CODE[failure?.code];
+    const invalidField = field === 'key' && !isJoining ? undefined : field;
+
+    /** A set-up code pasted into either field fills both. */
+    function handleChange(previousText, text, setFieldText) {
+        setEditedSinceSubmit(!busy);
+        const isPaste = findChange(previousText, text)?.insert.length > 1;
+        const setupCode = isPaste && findSetupCode(text);
+        if (!setupCode) return setFieldText(text);
+        if (setupCode.address) setAddress(setupCode.address);
+        setKey(setupCode.syncKey);
+        setJoining(true);
+    }
+
+    function submitForm(task) {
+        setEditedSinceSubmit(false);
+        return submit(task);
+    }
 
     const replacing = (task) => async () => {
-        if (!earlier || (await present(ConfirmDialog, REPLACE))) await submit(task);
+        if (!earlier || (await present(ConfirmDialog, REPLACE))) await submitForm(task);
     };
     const joinWith = (syncKey) => () => sync.join(address, syncKey).then(() => onClose());
     const join = replacing(joinWith(key));
@@ -39,36 +65,50 @@ export default function SyncSetupSheet({ earlier, onClose }) {
 
     return (
         <Sheet title="Set up sync" onDismiss={() => busy || onClose()}>
-            <Label>Notes are encrypted on this device before they are sent, so the server can’t read them.</Label>
+            <Label>
+                Sync needs a Bareleaf server of your own. Notes are encrypted on this device before they are sent, so
+                the server can’t read them.
+            </Label>
             <Field
                 label="Server address"
                 placeholder="https://notes.example.com"
                 inputMode="url"
                 value={address}
-                error={atFault === 'address' && failure.message}
-                onChangeText={setAddress}
+                error={invalidField === 'address' && failure.message}
+                onChangeText={(text) => handleChange(address, text, setAddress)}
             />
             {isJoining && (
                 <Field
-                    autoFocus
+                    multiline
+                    autoFocus={key === ''}
                     label="Sync key"
                     autoCapitalize="characters"
                     placeholder="From your other device"
                     enterKeyHint="go"
+                    submitBehavior="submit"
                     value={key}
-                    error={atFault === 'key' && failure.message}
+                    error={invalidField === 'key' && failure.message}
                     style={styles.key}
-                    onChangeText={setKey}
+                    onChangeText={(text) => handleChange(key, text, setKey)}
                     onSubmitEditing={join}
                 />
             )}
-            <Announcement message={!atFault && failure?.message} />
+            {key === '' && (
+                <Label type="detail" tone="muted">
+                    Already syncing on another device? Paste its set-up code here.
+                </Label>
+            )}
+            <Announcement message={!invalidField && failure?.message} />
             {earlier && !isJoining && (
                 <>
                     <Label type="detail" tone="muted">
                         This phone still has a sync key from an earlier install.
                     </Label>
-                    <Button title="Resume with that key" busy={busy} onPress={() => submit(joinWith(earlier.key))} />
+                    <Button
+                        title="Resume with that key"
+                        busy={busy}
+                        onPress={() => submitForm(joinWith(earlier.key))}
+                    />
                 </>
             )}
             {isJoining ? (
@@ -89,5 +129,5 @@ export default function SyncSetupSheet({ earlier, onClose }) {
 }
 
 const styles = StyleSheet.create({
-    key: { fontFamily: MONO },
+    key: { paddingTop: 12, paddingBottom: 12, fontFamily: MONO },
 });
