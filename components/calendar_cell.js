@@ -12,6 +12,7 @@ export default function CalendarCell({ title, name, hasEntries, isCurrent, isSel
     const styles = useStyles();
     return (
         <Touchable
+            singleTap
             aria-label={[name, hasEntries && 'has entries', isSelected && 'selected'].filter(Boolean).join(', ')}
             style={[styles.cell, isCurrent && styles.current, isSelected && styles.selected]}
             onPress={onPress}

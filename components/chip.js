@@ -9,7 +9,7 @@ import Touchable from './touchable.js';
 export default function Chip({ icon, title, isSelected = false, ...props }) {
     const styles = useStyles();
     return (
-        <Touchable aria-label={title} style={styles.target} {...props}>
+        <Touchable singleTap aria-label={title} style={styles.target} {...props}>
             <View style={[styles.chip, isSelected && styles.selected]}>
                 <Icon name={icon} tone="accent" size={18} />
                 <Label type="detail" tone={isSelected ? 'accent' : 'ink'} numberOfLines={1} style={styles.title}>

@@ -6,7 +6,7 @@ import { themed } from '../../contexts/palette_context.js';
 import { describeProgress } from '../../core/kinds/checklist.js';
 import { MONO, ROW } from '../../palette.js';
 
-/** A compact row has its `detail` beside the title, and one line of preview. */
+/** A compact row has its `detail` at the end of its last line. */
 export default function NoteRowContent({ summary, title, detail, kindIcon, match, isCompact }) {
     const styles = useStyles();
     const { pinned, readOnly, isLocked, progress } = summary;
@@ -21,7 +21,12 @@ export default function NoteRowContent({ summary, title, detail, kindIcon, match
     );
     const preview = (!match?.isInTitle && matchedLine) || summary.preview;
     // A second line keeps the match in view.
-    const lineCount = isCompact && !matchedLine ? 1 : 2;
+    const lineCount = isCompact && preview && !matchedLine ? 1 : 2;
+    const compactDetail = (
+        <Label type="caption" tone="muted" style={styles.compactDetail}>
+            {detail}
+        </Label>
+    );
 
     return (
         <>
@@ -34,16 +39,15 @@ export default function NoteRowContent({ summary, title, detail, kindIcon, match
                 </View>
                 {pinned && <Icon name="pin" label="Pinned" tone="accent" size={18} />}
                 {readOnly && <Icon name="pencil-off-outline" label="Read-only" tone="muted" size={18} />}
-                {isCompact && (
-                    <Label type="detail" tone="muted" style={styles.compactDetail}>
-                        {detail}
-                    </Label>
-                )}
+                {isCompact && !preview && compactDetail}
             </View>
             {Boolean(preview) && (
-                <Label type="detail" numberOfLines={lineCount} style={styles.preview}>
-                    {preview}
-                </Label>
+                <View style={styles.line}>
+                    <Label type="detail" numberOfLines={lineCount} style={styles.preview}>
+                        {preview}
+                    </Label>
+                    {isCompact && compactDetail}
+                </View>
             )}
             {progress && <ProgressBar {...progress} label={describeProgress(progress)} />}
             {!isCompact && (
@@ -64,6 +68,6 @@ const useStyles = themed((palette) => ({
     titleAndLock: { flex: 1, flexDirection: 'row-reverse', alignItems: 'center', gap: 8 },
     fill: { flex: 1 },
     compactDetail: { maxWidth: '50%' },
-    preview: { fontFamily: MONO },
+    preview: { flex: 1, fontFamily: MONO },
     match: { color: palette.ink, backgroundColor: palette.match },
 }));

@@ -46,7 +46,7 @@ export default function OnThisDay({ entries, onOpen }) {
             </View>
             {(isCollapsed ? anniversaries.slice(0, COLLAPSED_COUNT) : anniversaries).map(renderEntry)}
             {isCollapsed && (
-                <Touchable style={styles.entry} onPress={() => setExpanded(true)}>
+                <Touchable singleTap style={styles.entry} onPress={() => setExpanded(true)}>
                     <Label tone="accent">Show {anniversaries.length - COLLAPSED_COUNT} more</Label>
                 </Touchable>
             )}

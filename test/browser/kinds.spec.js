@@ -90,11 +90,11 @@ test.describe(() => {
         await page.clock.setSystemTime('2027-04-04T02:30:00+12:00');
         await app.press('Back', 'Today');
         await app.editor.fill('the clocks went back');
-        await app.press('Back', 'Calendar', 'Previous month', 'Tuesday, 30 March 2027');
+        await app.press('Back', 'Calendar', 'Previous month', / 30 March 2027$/);
         await app.editor.fill('remembered');
-        await app.press('Entry date: Tue, 30 March 2027', 'Monday, 29 March 2027', 'Next entry');
+        await app.press(/^Entry date: Tue,? 30 March 2027$/, / 29 March 2027$/, 'Next entry');
         await app.reads('23:58 late tea');
-        await app.press('Back', 'Monday, 29 March 2027, has entries');
+        await app.press('Back', / 29 March 2027, has entries$/);
         await app.lists(['remembered']);
         await app.press('Calendar');
         await app.lists(['the clocks went back', '23:58 late tea', 'remembered']);

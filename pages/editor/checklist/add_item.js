@@ -18,6 +18,7 @@ export default function AddItem({ editor, children }) {
     const { rows, draft, sectionId, focusRequest } = useObserved(editor.state, ({ value }) => value);
     const suggestions = useMemo(() => findSuggestions(rows, draft), [rows, draft]);
     const section = sectionId !== null && rows.find((row) => row.id === sectionId);
+    const sectionTitle = section && truncateWords(getHeadingTitle(section));
 
     return (
         <>
@@ -28,6 +29,15 @@ export default function AddItem({ editor, children }) {
                     keyboardShouldPersistTaps="always"
                     contentContainerStyle={styles.chips}
                 >
+                    {section && (
+                        <Chip
+                            isSelected
+                            icon="close"
+                            title={sectionTitle}
+                            aria-label={`Stop adding to ${sectionTitle}`}
+                            onPress={() => editor.chooseSection(null)}
+                        />
+                    )}
                     {suggestions.map(({ id, words }) => (
                         <Chip
                             key={id}
@@ -37,15 +47,6 @@ export default function AddItem({ editor, children }) {
                             onPress={() => attempt(() => editor.acceptSuggestion(id))}
                         />
                     ))}
-                    {section && (
-                        <Chip
-                            isSelected
-                            icon="close"
-                            title={`Adding to ${truncateWords(getHeadingTitle(section))}`}
-                            accessibilityHint="Adds to the end of the list instead"
-                            onPress={() => editor.chooseSection(null)}
-                        />
-                    )}
                 </ScrollView>
             )}
             <View style={styles.line}>

@@ -71,7 +71,9 @@ export default function Checklist({ note, readOnly }) {
     }
 
     function renderBottomBar() {
-        const hideDoneButton = progress.total > 0 && <HideDoneButton editor={editor} hidesDone={hidesDone} />;
+        const hideDoneButton = progress.total > 0 && (
+            <HideDoneButton editor={editor} hidesDone={hidesDone} showsTitle={readOnly} />
+        );
         if (readOnly) return hideDoneButton;
         if (openRow) return <OpenRowBar editor={editor} isItem={openRow.isItem} />;
         return <AddItem editor={editor}>{hideDoneButton}</AddItem>;
@@ -125,7 +127,7 @@ export default function Checklist({ note, readOnly }) {
 const useStyles = themed((palette) => ({
     fill: { flex: 1, overflow: 'hidden' },
     content: { paddingHorizontal: GUTTER },
-    bottomBar: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+    bottomBar: { paddingHorizontal: GUTTER, paddingVertical: 4, borderTopWidth: 1, borderTopColor: palette.rule },
     lifted: { opacity: 0.3 },
     drop: { position: 'absolute', start: 0, end: 0, height: 3, backgroundColor: palette.accent },
     dropAbove: { top: 0 },

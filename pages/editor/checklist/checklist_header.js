@@ -5,6 +5,7 @@ import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { describeProgress } from '../../../core/kinds/checklist.js';
 import { ROW, TYPE } from '../../../palette.js';
+import { ROW_HEIGHT } from './row_metrics.js';
 import WrappingInput from './wrapping_input.js';
 
 /** The list's name, and how much of the list is done. */
@@ -49,11 +50,12 @@ const useStyles = themed((palette) => ({
         fontFamily: 'System',
         lineHeight: 26,
         maxHeight: 152,
-        paddingTop: 11,
+        minHeight: ROW_HEIGHT,
+        paddingTop: 7,
         paddingBottom: 11,
         color: palette.heading,
     },
     count: { maxWidth: '45%' },
-    track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.rule },
+    track: { height: 4, marginTop: -2, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.rule },
     fill: { height: '100%', backgroundColor: palette.accent },
 }));

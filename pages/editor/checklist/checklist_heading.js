@@ -23,7 +23,7 @@ export default memo(function ChecklistHeading({ heading, isOpen, isChosen, readO
     );
 
     function renderContent() {
-        if (readOnly) return <View style={ROW_WORDS}>{label}</View>;
+        if (readOnly) return <View style={styles.words}>{label}</View>;
         if (isOpen) {
             return (
                 <OpenRowInput
@@ -31,7 +31,7 @@ export default memo(function ChecklistHeading({ heading, isOpen, isChosen, readO
                     aria-label="Section name"
                     placeholder="Section name"
                     value={heading.words}
-                    style={styles.input}
+                    style={[styles.words, styles.input]}
                 />
             );
         }
@@ -40,7 +40,7 @@ export default memo(function ChecklistHeading({ heading, isOpen, isChosen, readO
                 <Touchable
                     aria-label={`Edit ${title}`}
                     accessibilityHint="Renames, moves or deletes this section’s heading"
-                    style={ROW_WORDS}
+                    style={styles.words}
                     onPress={() => attempt(() => editor.openRow(heading.id, { withKeyboard: true }))}
                 >
                     {label}
@@ -61,6 +61,8 @@ export default memo(function ChecklistHeading({ heading, isOpen, isChosen, readO
 
 const useStyles = themed((palette) => ({
     row: { flexDirection: 'row', alignItems: 'flex-end' },
-    input: { color: palette.accent },
-    add: { height: ROW_HEIGHT },
+    // A heading stands nearer to its own items than to those above it.
+    words: { ...ROW_WORDS, paddingTop: 14, paddingBottom: 6 },
+    input: { marginBottom: 6, borderBottomWidth: 1, borderBottomColor: palette.accent, color: palette.accent },
+    add: { height: ROW_HEIGHT, paddingTop: 8 },
 }));

@@ -13,6 +13,10 @@ import { ROW_HEIGHT, ROW_WORDS, truncateWords } from './row_metrics.js';
 
 const INDENT_PER_SPACE = 12;
 const MAX_INDENT = 72;
+const MOVE_ACTIONS = [
+    { name: 'up', label: 'Move up' },
+    { name: 'down', label: 'Move down' },
+];
 
 /** One line of a section's card. A tap on its words opens it for typing, and a tap on its handle for moving. */
 export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, readOnly, editor, drag }) {
@@ -39,6 +43,14 @@ export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, read
         if (drag.isActive()) return;
         if (isOpen) attempt(() => editor.closeRow());
         else openRow(false);
+    }
+
+    function moveByScreenReader({ nativeEvent }) {
+        attempt(() => {
+            editor.openRow(id, { withKeyboard: false });
+            editor.moveOpenRow(nativeEvent.actionName);
+            editor.closeRow();
+        });
     }
 
     function renderWords() {
@@ -68,6 +80,8 @@ export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, read
                 icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
                 tone={done ? 'accent' : 'muted'}
                 disabled={readOnly}
+                accessibilityActions={readOnly ? undefined : MOVE_ACTIONS}
+                onAccessibilityAction={moveByScreenReader}
                 style={styles.control}
                 onPress={() => attempt(() => editor.toggleDone(id))}
             />

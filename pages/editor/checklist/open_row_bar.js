@@ -31,6 +31,7 @@ export default function OpenRowBar({ editor, isItem }) {
                 />
             ))}
             <IconButton
+                singleTap
                 icon="trash-can-outline"
                 label={isItem ? 'Delete item' : 'Delete heading'}
                 tone="danger"
@@ -38,6 +39,7 @@ export default function OpenRowBar({ editor, isItem }) {
                 onPress={() => attempt(() => editor.removeRow(openId))}
             />
             <IconButton
+                singleTap
                 icon="check"
                 label="Done"
                 tone="accent"

@@ -1,6 +1,6 @@
 import { firstCharacters } from '../../../core/text/characters.js';
 
-// A row is the platforms' minimum target high, not TARGET, so that a phone shows ten items with their headings.
+// Apple's minimum touch target, not TARGET, so that a phone shows ten items with their headings.
 export const ROW_HEIGHT = 44;
 
 /** The box of a row's words, which is the same whether they are shown or edited. */
