@@ -1,4 +1,6 @@
 // Selects what the checklist view shows of a list's rows.
+import { isBlank } from '../text/lines.js';
+import { createMatcher } from '../text/matcher.js';
 import { isHeadingAt } from './checklist.js';
 import { getComparisonKey } from './checklist_items.js';
 
@@ -25,14 +27,14 @@ export function selectVisibleRows({ rows, openId, hidesDone, justTickedIds }) {
 
 /** Returns the ticked items that contain `draft`, those that start with it first. */
 export function findSuggestions(rows, draft) {
-    const query = getComparisonKey({ words: draft });
-    if (query === '') return [];
+    if (isBlank(draft)) return [];
+    const findMatch = createMatcher(draft.trim());
     const [prefixMatches, otherMatches] = [new Map(), new Map()];
     for (const row of rows) {
-        if (!row.done) continue;
-        const key = getComparisonKey(row);
-        const matches = key.startsWith(query) ? prefixMatches : otherMatches;
-        if (key.includes(query) && !matches.has(key)) matches.set(key, row);
+        const match = row.done && findMatch(row.words);
+        if (!match) continue;
+        const matches = match.start === 0 ? prefixMatches : otherMatches;
+        if (!matches.has(getComparisonKey(row))) matches.set(getComparisonKey(row), row);
         if (prefixMatches.size === MAX_SUGGESTION_COUNT) break;
     }
     return [...prefixMatches.values(), ...otherMatches.values()].slice(0, MAX_SUGGESTION_COUNT);

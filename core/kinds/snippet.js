@@ -1,5 +1,6 @@
 import { UserFacingError } from '../errors.js';
 import { indentOf, lineEnd, lineStart } from '../text/lines.js';
+import { createSorter } from '../text/sort.js';
 import { straightenQuotes } from '../text/tidy.js';
 
 // What smart punctuation replaced, followed by what it put there, against the keys that were pressed.
@@ -39,8 +40,6 @@ export function requireSnippetText(text, flags) {
 
 /** Returns `summaries` in alphabetical order, pinned ones first. */
 export function sortByTitle(summaries, getTitle, locale) {
-    const collator = new Intl.Collator(locale, { sensitivity: 'accent', numeric: true });
-    return [...summaries].sort(
-        (a, b) => Boolean(b.pinned) - Boolean(a.pinned) || collator.compare(getTitle(a), getTitle(b)),
-    );
+    const sorted = createSorter({ locale, direction: 1 })(summaries, getTitle);
+    return [...sorted.filter(({ pinned }) => pinned), ...sorted.filter(({ pinned }) => !pinned)];
 }

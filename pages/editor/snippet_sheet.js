@@ -8,25 +8,35 @@ import Touchable from '../../components/touchable.js';
 import { themed } from '../../contexts/palette_context.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
 import { formatNumber } from '../../core/text/plural.js';
-import { MONO } from '../../palette.js';
-import { useSearch } from '../home/use_search.js';
+import { GUTTER, MONO } from '../../palette.js';
+import { useSearchResults } from '../home/use_search.js';
 
 const MAX_ROW_COUNT = 20;
 const ROW_HEIGHT = 56;
-const RESERVED_ROW_COUNT = 3;
+
+const NO_RESULTS = {
+    searching: <Spinner label="Searching" />,
+    done: <Label tone="muted">No matching snippets</Label>,
+    failed: <Label tone="danger">Couldn’t search. Type to try again.</Label>,
+};
 
 /** Offers every unlocked snippet but `excludedId`, and closes with the chosen one's id. */
 export default function SnippetSheet({ excludedId, onClose }) {
     const styles = useStyles();
     const [query, setQuery] = useState('');
     const summaries = useObserved(useServices().notebook, (notebook) => notebook.listSummaries());
-    const { isSearching, found, failed } = useSearch(summaries, query);
-    const snippets = useMemo(
-        () => found?.filter(({ id, kind, isLocked }) => kind === 'snippet' && !isLocked && id !== excludedId),
-        [found, excludedId],
+    const offered = useMemo(
+        () => summaries.filter(({ id, kind, isLocked }) => kind === 'snippet' && !isLocked && id !== excludedId),
+        [summaries, excludedId],
     );
+    const { status, results } = useSearchResults(query, offered);
+    const isSearching = query.trim() !== '';
+    const snippets = useMemo(() => {
+        const foundIds = new Set(results.map(({ id }) => id));
+        return isSearching ? offered.filter(({ id }) => foundIds.has(id)) : offered;
+    }, [isSearching, offered, results]);
 
-    if (!isSearching && snippets.length === 0) {
+    if (offered.length === 0) {
         return (
             <Sheet title="Insert snippet" onDismiss={onClose}>
                 <Label tone="muted">
@@ -37,9 +47,7 @@ export default function SnippetSheet({ excludedId, onClose }) {
     }
 
     function renderResults() {
-        if (failed) return <Label tone="danger">Couldn’t search. Type to try again.</Label>;
-        if (!snippets) return <Spinner label="Searching" />;
-        if (snippets.length === 0) return <Label tone="muted">No matching snippets</Label>;
+        if (snippets.length === 0) return NO_RESULTS[status];
         return snippets.slice(0, MAX_ROW_COUNT).map(({ id, title, preview }) => (
             <Touchable key={id} testID="snippet-row" style={styles.row} onPress={() => onClose(id)}>
                 <Label type="title" tone="heading" numberOfLines={1}>
@@ -54,18 +62,24 @@ export default function SnippetSheet({ excludedId, onClose }) {
         ));
     }
 
-    return (
-        <Sheet title="Insert snippet" onDismiss={onClose}>
+    const searchField = (
+        <View style={styles.search}>
             <Field
                 autoFocus
                 label="Search snippets"
                 enterKeyHint="done"
                 value={query}
                 onChangeText={setQuery}
-                onSubmitEditing={() => isSearching && snippets?.length > 0 && onClose(snippets[0].id)}
+                onSubmitEditing={() => isSearching && status === 'done' && snippets[0] && onClose(snippets[0].id)}
             />
-            <View style={styles.results}>{renderResults()}</View>
-            {snippets?.length > MAX_ROW_COUNT && (
+        </View>
+    );
+    // The sheet keeps its height while the results narrow, so that the field stays in one position.
+    const minHeight = Math.min(offered.length, MAX_ROW_COUNT) * ROW_HEIGHT;
+    return (
+        <Sheet title="Insert snippet" subheader={searchField} onDismiss={onClose}>
+            <View style={{ minHeight }}>{renderResults()}</View>
+            {snippets.length > MAX_ROW_COUNT && (
                 <Label type="detail" tone="muted">
                     Type to find the other {formatNumber(snippets.length - MAX_ROW_COUNT)}.
                 </Label>
@@ -75,7 +89,7 @@ export default function SnippetSheet({ excludedId, onClose }) {
 }
 
 const useStyles = themed((palette) => ({
-    results: { minHeight: RESERVED_ROW_COUNT * ROW_HEIGHT },
+    search: { paddingHorizontal: GUTTER, paddingBottom: 12 },
     row: {
         justifyContent: 'center',
         minHeight: ROW_HEIGHT,

@@ -44,7 +44,7 @@ test('a day with a list: name, add, paste, tick, edit, reorder and clear', async
     await app.reads('Big shop\n- [ ] figs\n- [x] bread\n- [ ] oat milk\n- [ ] eggs\n- [ ] left in the field');
     await app.editor.press('ControlOrMeta+End');
     await page.keyboard.type('\ntea\n\nLater');
-    await app.press('Tools', 'Sort A→Z', 'Tools', 'Clear done');
+    await app.press('Tools', 'Sort A→Z', 'Clear done', 'Close tools');
     await app.reads('Big shop\n- [ ] eggs\n- [ ] figs\n- [ ] left in the field\n- [ ] oat milk\n- [ ] tea\nLater');
     await app.press('Undo');
     await app.tab('Checklist');

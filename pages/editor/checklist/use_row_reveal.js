@@ -4,9 +4,14 @@ import { useObserved } from '../../../contexts/services_context.js';
 function scrollRowIntoView(list, index) {
     const layout = index === -1 ? null : list.getLayout(index);
     if (!layout) return;
-    const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-    if (top + layout.height > list.getWindowSize().height) list.scrollToIndex({ index, viewPosition: 1 });
-    else if (top < 0) list.scrollToIndex({ index, viewPosition: 0 });
+    const { height } = list.getWindowSize();
+    const top = layout.y + list.getFirstItemOffset();
+    const currentOffset = list.getAbsoluteLastScrollOffset();
+    // A row that is taller than the list shows its end, where the caret usually is.
+    const offset = Math.max(Math.min(currentOffset, top), top + layout.height - height);
+    // The position of a distant row is only an estimate, which scrollToIndex corrects on its way there.
+    if (Math.abs(offset - currentOffset) > height) list.scrollToIndex({ index, viewPosition: 0.5 });
+    else if (offset !== currentOffset) list.scrollToOffset({ offset, animated: false });
 }
 
 /** Scrolls on the next frame, when FlashList has measured a new row. Returns the function that cancels it. */

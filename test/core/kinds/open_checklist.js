@@ -17,7 +17,7 @@ export function attachChecklist(note, clock) {
         getOpenWords: () => editor.state.value.rows.find((row) => row.id === editor.state.value.openId)?.words,
         getVisibleWords: () => editor.state.visibleRows.map((row) => row.words),
         runTool(title) {
-            const tools = [...note.kind.actions, ...note.kind.lineTools(note.text, note.selection)];
+            const tools = [...note.kind.actions, ...note.kind.lineTools(note.text)];
             note.runTool(tools.find((tool) => tool.title === title));
         },
     };

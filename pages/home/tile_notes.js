@@ -1,0 +1,22 @@
+import EmptyState from '../../components/empty_state.js';
+import { useSummariesOfKind } from '../../contexts/use_summaries_of_kind.js';
+import NewNoteButton from './new_note_button.js';
+
+/** The notes of one tile. Its empty state has a New note button in place of the round one. */
+export default function TileNotes({ tile, creation, renderRow }) {
+    const summaries = useSummariesOfKind(tile.kind);
+    const empty = (
+        <EmptyState icon={tile.icon} {...tile.empty}>
+            <NewNoteButton creation={creation} />
+        </EmptyState>
+    );
+    return (
+        <tile.Collection
+            rows={summaries}
+            topic={tile.kind}
+            renderRow={renderRow}
+            empty={empty}
+            roundButton={summaries.length > 0 && <NewNoteButton isRound creation={creation} />}
+        />
+    );
+}
