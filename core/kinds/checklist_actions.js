@@ -1,5 +1,5 @@
 // The actions that only a list has. They have the shape of line tools, and run through `OpenNote.runTool`.
-import { isBlank, reworkLines } from '../text/lines.js';
+import { isBlank, lineNumberAt, reworkLines } from '../text/lines.js';
 import { plural } from '../text/plural.js';
 import { asItem, isBulleted, progressOf, readChecklist, readRow, setDone } from './checklist.js';
 import { isHeadingPromoted } from './checklist_sections.js';
@@ -41,7 +41,10 @@ const MAKE_ITEMS = {
 /** Make items for the checklist view, which shows the first line as the list's name. */
 export const MAKE_ITEMS_BELOW_NAME = {
     ...MAKE_ITEMS,
-    run: (text) => makeItems(text, (lines, index) => index === 0 || looksLikeHeading(lines, index)),
+    run(text) {
+        const nameIndex = lineNumberAt(text, text.search(/\S/));
+        return makeItems(text, (lines, index) => index === nameIndex || looksLikeHeading(lines, index));
+    },
 };
 
 export const LIST_ACTIONS = [

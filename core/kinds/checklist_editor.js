@@ -93,6 +93,7 @@ export class ChecklistEditor {
     typeInOpenRow(fieldText) {
         this.#withRow(this.state.value.openId, (row, index) => {
             const words = cleanFieldText(row.words, fieldText);
+            if (words === row.words) return;
             if (!words.includes('\n')) this.state.commit(this.#rewordRow(index, words), TYPING);
             else if (isBlank(words)) this.removeRow(row.id);
             else if (row.isItem) this.state.commit(this.#continueAt(items.splitItem(this.#rows, index, words)));
@@ -100,10 +101,13 @@ export class ChecklistEditor {
         });
     }
 
-    /** Takes Enter in the open row's field, which holds `fieldText`. */
+    /** Takes Enter in the open row's field. `fieldText` may hold an autocorrection that no change has reported yet. */
     submitOpenRow(fieldText) {
-        this.typeInOpenRow(fieldText);
-        this.typeInOpenRow(applyChange(fieldText, { from: this.#caret, to: this.#caret, insert: '\n' }));
+        this.#withRow(this.state.value.openId, (row) => {
+            const caret = this.#caret + fieldText.length - row.words.length;
+            this.typeInOpenRow(fieldText);
+            this.typeInOpenRow(applyChange(fieldText, { from: caret, to: caret, insert: '\n' }));
+        });
     }
 
     removeRow(id) {

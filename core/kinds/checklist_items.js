@@ -80,7 +80,11 @@ export function splitItem(rows, index, fieldText) {
             return insertBlock(rows, index, parseItems(insert));
         }
         const [first, ...rest] = parseItems(fieldText);
-        return insertBlock(setWords(rows, index, from === 0 ? first.words : fieldText.split('\n')[0]), index, rest);
+        return insertBlock(
+            setWords(rows, index, from === 0 ? first.words : splitNonBlankLines(fieldText)[0]),
+            index,
+            rest,
+        );
     }
     const [before, ...otherLines] = fieldText.split('\n');
     const after = otherLines.join(' ').trim();

@@ -95,8 +95,14 @@ export class ChecklistState extends Observable {
         const [previousText, planned] = [this.#text, this.#planned];
         this.#planned = null;
         this.#text = text;
-        if (text === previousText) return;
-        if (planned?.text === text) return this.set(planned.changes);
+        if (planned?.text === text) this.set(planned.changes);
+        else if (text !== previousText) this.#reconcile(previousText, text);
+        if (this.#note.flags.readOnly && this.value.openId !== null) {
+            this.set({ rows: dropPlaceholders(this.value.rows), openId: null });
+        }
+    }
+
+    #reconcile(previousText, text) {
         const { rows: oldRows, openId, sectionId } = this.value;
         const rows = restorePlaceholder(oldRows, reconcileRows(dropPlaceholders(oldRows), previousText, text));
         const keepId = (id) => (rows.some((row, index) => row.id === id && (row.isItem || index > 0)) ? id : null);
