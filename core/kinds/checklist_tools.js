@@ -1,15 +1,48 @@
 // The line tools as a list offers them. Boxes, ticks and headings stay, and indented items travel with their parent.
 import { splitItems } from '../text/commas.js';
 import { toLowerCase } from '../text/letter_case.js';
-import { indentOf, mapLines } from '../text/lines.js';
+import { indentOf, lineEnd, lineStart, mapLines } from '../text/lines.js';
 import { removeLineMarkers, removeQuotePrefix } from '../text/markers.js';
 import { plural } from '../text/plural.js';
 import { createSorter } from '../text/sort.js';
 import { LINE_TOOLS } from '../text/tools.js';
-import { hasBox, progressOf, readChecklist, readRow, setDone, writeChecklist } from './checklist.js';
-import { arrangeSiblings, transformRows } from './checklist_tree.js';
+import {
+    hasBox,
+    isBlankRow,
+    progressOf,
+    readChecklist,
+    readRow,
+    setDone,
+    writeChecklist,
+    writeRow,
+} from './checklist.js';
+import { arrangeSiblings, findSubtreeEnd, transformRows } from './checklist_tree.js';
 
 const countItems = (text) => progressOf(readChecklist(text)).total;
+
+/** Makes a range of whole lines start after the children of an item above it, and end after its own items' children. */
+function alignToSubtrees(text, { start, end }) {
+    const rows = readChecklist(text.slice(start));
+    const offsets = [start];
+    for (const row of rows) offsets.push(Math.min(offsets.at(-1) + writeRow(row).length + 1, text.length));
+    let firstIndex = 0;
+    let index = 0;
+    for (let minDepth = Infinity; offsets[index] < end; index = findSubtreeEnd(rows, index)) {
+        const row = rows[index];
+        if (row.depth < minDepth && minDepth !== Infinity) firstIndex = index;
+        if (!isBlankRow(row)) minDepth = Math.min(minDepth, row.depth ?? 0);
+    }
+    return { start: offsets[firstIndex], end: offsets[index] };
+}
+
+/** Moves an edge of `range` that is inside an item's box or indentation to the start of that line. */
+function alignToBoxes(text, range) {
+    function alignOffset(offset) {
+        const [start, end] = [lineStart(text, offset), lineEnd(text, offset)];
+        return offset < end - readRow(text.slice(start, end)).words.length ? start : offset;
+    }
+    return { start: alignOffset(range.start), end: alignOffset(range.end) };
+}
 
 function sortItems(text, context) {
     const sort = createSorter(context);
@@ -60,7 +93,10 @@ function removeMarkersAroundBoxes(text) {
     return transformWords(mapLines(text, removeQuotePrefix), removeMarkers);
 }
 
-const onWords = (tool) => ({ run: (text, context) => transformWords(text, (words) => tool.run(words, context)) });
+const restrictToWords = (tool) => ({
+    adjustRange: alignToBoxes,
+    run: (text, context) => transformWords(text, (words) => tool.run(words, context)),
+});
 
 /** Among items, every other line is shown as a heading, so only an indented one can be the rest of a wrapped item. */
 const isHeadingAmongItems = (line) => indentOf(line) === '' && !readRow(line).isItem;
@@ -75,7 +111,11 @@ function keepHeadingsApart(tool, hasItems) {
     return { run };
 }
 
-const SORT_BY_ITEM = { run: sortItems, report: (before) => `Sorted ${plural(countItems(before), 'item')}` };
+const SORT_BY_ITEM = {
+    adjustRange: alignToSubtrees,
+    run: sortItems,
+    report: (before) => `Sorted ${plural(countItems(before), 'item')}`,
+};
 const reportDuplicates = (before, after) =>
     `Removed ${plural(countItems(before) - countItems(after), 'duplicate item')}`;
 
@@ -83,8 +123,13 @@ const reportDuplicates = (before, after) =>
 const ITEM_OVERRIDES = {
     'sort-az': () => SORT_BY_ITEM,
     'sort-za': () => SORT_BY_ITEM,
-    dedupe: () => ({ run: (text) => removeDuplicateItems(text, (words) => words), report: reportDuplicates }),
+    dedupe: () => ({
+        adjustRange: alignToSubtrees,
+        run: (text) => removeDuplicateItems(text, (words) => words),
+        report: reportDuplicates,
+    }),
     'dedupe-any-case': () => ({
+        adjustRange: alignToSubtrees,
         run: (text, context) => removeDuplicateItems(text, (words) => toLowerCase(words, context)),
         report: reportDuplicates,
     }),
@@ -95,17 +140,18 @@ const ITEM_OVERRIDES = {
         report: (_before, after) => `Split into ${plural(countItems(after), 'item')}`,
     }),
     reverse: () => ({
+        adjustRange: alignToSubtrees,
         run: (text) => arrangeSiblings(text, (nodes) => nodes.reverse()),
         report: (before) => `Reversed ${plural(countItems(before), 'item')}`,
     }),
     join: (tool) => keepHeadingsApart(tool, true),
     'mend-hyphens': (tool) => keepHeadingsApart(tool, true),
-    trim: onWords,
-    emoji: onWords,
-    punctuation: onWords,
-    uppercase: onWords,
-    lowercase: onWords,
-    capitalise: onWords,
+    trim: restrictToWords,
+    emoji: restrictToWords,
+    punctuation: restrictToWords,
+    uppercase: restrictToWords,
+    lowercase: restrictToWords,
+    capitalise: restrictToWords,
 };
 
 const TOOLS_WITH_ITEMS = LINE_TOOLS.filter(({ id }) => id in ITEM_OVERRIDES).map((tool) => ({

@@ -7,6 +7,8 @@ const CACHE_ENTRY_OVERHEAD_BYTES = 100;
 const MAX_PAGE_NOTES = 250;
 const MAX_PAGE_LENGTH = 500_000;
 const PROGRESS_INTERVAL_MS = 150;
+// More refused notes than this in one page mean that storage itself is failing.
+const MAX_REFUSED_PER_PAGE = 16;
 
 const getCacheBytes = (textLength) => 2 * textLength + CACHE_ENTRY_OVERHEAD_BYTES;
 
@@ -48,7 +50,7 @@ function createProgressReporter(clock, onProgress) {
         const isDue = clock.elapsed() - last.time >= PROGRESS_INTERVAL_MS || (!last.count && results.length > 0);
         if (!isDue || results.length === last.count) return;
         last = { time: clock.elapsed(), count: results.length };
-        onProgress?.([...results]);
+        onProgress(results);
     };
 }
 
@@ -72,10 +74,6 @@ export class Search {
     /** The estimated size of the cached texts. */
     get cacheBytes() {
         return this.#cacheBytes;
-    }
-
-    lineFor() {
-        return null;
     }
 
     /** Fills the cache ahead of a search, and stops when one starts. */
@@ -103,10 +101,11 @@ export class Search {
         this.#misses = { terms, ids: missedIds };
 
         const yieldIfDue = createPacer(this.#clock);
-        const reportProgress = createProgressReporter(this.#clock, onProgress);
+        const reportProgress = createProgressReporter(this.#clock, (found) => onProgress?.(this.refreshResults(found)));
         const results = [];
         let unreadableCount = 0;
         for (const page of splitIntoPages(this.#notebook.listSummaries().filter(({ id }) => !missedIds.has(id)))) {
+            if (signal?.aborted) return null;
             const items = await this.#readPage(page, { signal, unlockedKeysBySalt });
             if (signal?.aborted) return null;
             for (const { summary, text } of items) {
@@ -118,17 +117,28 @@ export class Search {
             reportProgress(results);
             await yieldIfDue();
         }
-        return signal?.aborted ? null : { results, unreadableCount };
+        return signal?.aborted ? null : { results: this.refreshResults(results), unreadableCount };
+    }
+
+    /** Returns `results` with their notes' current summaries, without the notes that were locked or deleted since. */
+    refreshResults(results) {
+        const refreshed = [];
+        for (const result of results) {
+            const summary = this.#notebook.summaries.get(result.id);
+            if (!summary || summary.deleted || (summary.isLocked && summary.title !== result.summary.title)) continue;
+            if (summary === result.summary) refreshed.push(result);
+            else if (summary.isLocked === result.summary.isLocked) refreshed.push({ ...result, summary });
+        }
+        return refreshed;
     }
 
     /** Resolves to `{ summary, text }` items. `text` is null for an unreadable note, and undefined for a locked one. */
     async #readPage(page, options = {}) {
-        const readTexts = new Map();
         const canUnlock = options.unlockedKeysBySalt?.size > 0;
         const needsRead = ({ id, isLocked, kind }) =>
             isLocked ? canUnlock && kind === 'journal' : !this.#textsById.has(id);
         const items = page.map((summary) => ({ summary, text: this.#textsById.get(summary.id) }));
-        await this.#readTexts(page.filter(needsRead), readTexts, options);
+        const readTexts = await this.#readTexts(page.filter(needsRead), options);
         for (const item of items) {
             const { summary } = item;
             const text = readTexts.get(summary.id);
@@ -139,18 +149,23 @@ export class Search {
         return items;
     }
 
-    /** One row that storage refuses fails its whole batch, so a failed read is retried in halves. */
-    async #readTexts(summaries, textsById, options) {
-        if (summaries.length === 0) return;
+    /** Resolves to a Map of texts by id. One row that storage refuses fails its whole batch, which is retried in halves. */
+    async #readTexts(allSummaries, options) {
+        const textsById = new Map();
         const collectTexts = (batch) => batch.forEach(({ summary, text }) => textsById.set(summary.id, text));
-        try {
-            await this.#notebook.scanTexts(summaries, collectTexts, options);
-        } catch {
-            if (summaries.length === 1) return void textsById.set(summaries[0].id, null);
-            const middle = summaries.length >> 1;
-            await this.#readTexts(summaries.slice(0, middle), textsById, options);
-            await this.#readTexts(summaries.slice(middle), textsById, options);
+        const pendingBatches = allSummaries.length > 0 ? [allSummaries] : [];
+        for (let refusedCount = 0; pendingBatches.length > 0;) {
+            const summaries = pendingBatches.pop();
+            try {
+                await this.#notebook.scanTexts(summaries, collectTexts, options);
+            } catch (error) {
+                const middle = summaries.length >> 1;
+                if (middle > 0) pendingBatches.push(summaries.slice(middle), summaries.slice(0, middle));
+                else if (++refusedCount > MAX_REFUSED_PER_PAGE) throw error;
+                else textsById.set(summaries[0].id, null);
+            }
         }
+        return textsById;
     }
 
     /** A summary that is no longer current belongs to a note that changed, perhaps by being locked, during the read. */

@@ -1,4 +1,4 @@
-import { isBlank, mapLines, reworkLines } from './lines.js';
+import { isBlank, mapLines, protectMidLineEdges, reworkLines } from './lines.js';
 
 const SEPARATORS = ',;、，；،؛';
 // Each opening quote or bracket, with the characters that close it.
@@ -53,8 +53,9 @@ export function splitItems(line) {
     return items;
 }
 
-export function splitAtCommas(text) {
-    return mapLines(text, (line) => (ANY_SEPARATOR.test(line) ? splitItems(line).join('\n') : line.trim()));
+export function splitAtCommas(text, neighbours) {
+    const splitLine = (line) => (ANY_SEPARATOR.test(line) ? splitItems(line).join('\n') : line.trim());
+    return protectMidLineEdges(text, neighbours, (padded) => mapLines(padded, splitLine));
 }
 
 /** A line that already ends in a comma gets no second one. */

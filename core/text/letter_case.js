@@ -25,7 +25,9 @@ function toTitleCase(letter, options) {
     return first + rest.join('').toLowerCase();
 }
 
-export function capitaliseWords(text, options) {
+/** `before` is the character before `text`. If it is a letter, `text` starts inside a word. */
+export function capitaliseWords(text, { before = '', ...options }) {
+    if (/[\p{L}\p{M}\p{N}]/u.test(before)) return capitaliseWords(`0${text}`, options).slice(1);
     const lowercase = toLowerCase(text, options);
     const capitals = {};
     const pieces = [];

@@ -27,6 +27,16 @@ export function reworkLines(text, rework) {
 /** Replaces each line of `text` with `transform(line, index)`. */
 export const mapLines = (text, transform) => text.split('\n').map(transform).join('\n');
 
+/**
+ * Returns `transform(text)`, with a sentinel at each edge of `text` that is in the middle of a line, so that the edge
+ * is not trimmed. `before` and `after` are the characters beside `text`, and empty at a note's edges.
+ */
+export function protectMidLineEdges(text, { before = '', after = '' }, transform) {
+    const [prefix, suffix] = [before, after].map((neighbour) => (neighbour === '' || neighbour === '\n' ? '' : '|'));
+    const result = transform(prefix + text + suffix);
+    return result.slice(prefix.length, result.length - suffix.length);
+}
+
 /** The first `count` lines that aren't blank, trimmed. */
 export function leadingLines(text, count) {
     const lines = [];

@@ -36,7 +36,8 @@ function compileNumberPattern(locale) {
     const grouped = String.raw`[1-9]\d{0,2}(?:${group}\d{${Math.min(innerGroup.length, 3)},3}){0,9}${group}\d{3}(?!\d)`;
     const pointGroupGuard = groupSeparator === '.' ? String.raw`(?!${grouped}(?!\.\d))` : '';
     const version = String.raw`(?<=\b[vV])\d+(?:\.\d+){1,9}|${pointGroupGuard}\d+(?:\.\d+){2,9}`;
-    const sign = String.raw`(?<!\S)[-−]`;
+    // Right-to-left text has a direction mark before its minus.
+    const sign = String.raw`(?<![^\s\u061C\u200E\u200F])[-−]`;
     const integer = String.raw`${grouped}|\d+|(?<![^\s−-])(?=\.\d)`;
     const number = String.raw`(${sign})?(${integer})(?:[.${decimalSeparator}](\d+))?`;
     return new RegExp(String.raw`(?=[\d.−-])(?:(${version})|${number})`, 'g');

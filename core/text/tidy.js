@@ -1,6 +1,6 @@
 // The simple line tools' pure functions: text in, text out.
 import { toLowerCase } from './letter_case.js';
-import { isBlank, reworkLines } from './lines.js';
+import { isBlank, mapLines, protectMidLineEdges, reworkLines } from './lines.js';
 
 export function removeDuplicateLines(text) {
     const seen = new Set();
@@ -28,12 +28,8 @@ const collapseSpaces = (line) => (line.includes('  ') ? line.replace(/ {2,}/g, '
 /** `before` and `after` are the characters adjacent to `text`. A boundary in the middle of a line is not trimmed. */
 export function trimSpaces(text, { before = '', after = '' } = {}) {
     if (after && text.endsWith('\n')) return `${trimSpaces(text.slice(0, -1), { before })}\n`;
-    // A sentinel stops a mid-line boundary from being trimmed as the start or end of a line.
-    const prefix = before === '' || before === '\n' ? '' : '|';
-    const suffix = after === '' || after === '\n' ? '' : '|';
-    const lines = (prefix + text + suffix).split('\n').map((line) => collapseSpaces(line.trim()));
-    const trimmed = lines.join('\n').trimEnd();
-    return trimmed.slice(prefix.length, trimmed.length - suffix.length);
+    const trimLine = (line) => collapseSpaces(line.trim());
+    return protectMidLineEdges(text, { before, after }, (padded) => mapLines(padded, trimLine).trimEnd());
 }
 
 export function straightenQuotes(text) {

@@ -3,7 +3,7 @@ import { alignColumns } from './columns.js';
 import { joinWithCommas, splitAtCommas } from './commas.js';
 import { removeEmoji } from './emoji.js';
 import { capitaliseWords, toLowerCase, toUpperCase } from './letter_case.js';
-import { lineEnd, lineNumberAt, wholeLines } from './lines.js';
+import { isBlank, lineEnd, lineNumberAt, wholeLines } from './lines.js';
 import { numberLines, removeLineMarkers } from './markers.js';
 import { plural } from './plural.js';
 import { sortLines } from './sort.js';
@@ -18,6 +18,7 @@ import {
 import { joinWrappedLines, mendHyphenatedWords } from './unwrap.js';
 
 const countLines = (text) => (text === '' ? 0 : lineNumberAt(text, text.length - 1) + 1);
+const countNonBlankLines = (text) => text.split('\n').filter((line) => !isBlank(line)).length;
 const countRemovedLines = (before, after) => countLines(before) - countLines(after);
 
 function countChangedLines(before, after) {
@@ -28,14 +29,15 @@ function countChangedLines(before, after) {
 /** Returns a tool's `report`, which puts `count(before, after)` between `verb` and `noun`. */
 const createReport = (verb, count, noun) => (before, after) => `${verb} ${plural(count(before, after), noun)}`;
 
-const inGroup = (group, tools) => tools.map((tool) => ({ ...tool, group }));
+const assignGroup = (group, tools) => tools.map((tool) => ({ ...tool, group }));
 
 /**
  * The line tools, in the order of the Tools sheet.
- *   run(text, context)     returns the new text; see `planTool` for the context
- *   report(before, after)  says what it did
- *   byLine                 it needs whole lines, so a selection is widened first
- *   group                  its heading on the sheet, which the first five lack
+ *   run(text, context)        returns the new text; see `planTool` for the context
+ *   report(before, after)     says what it did
+ *   byLine                    it needs whole lines, so a selection is widened first
+ *   adjustRange(text, range)  if present, moves a selection's edges after that
+ *   group                     its heading on the sheet, which the first five lack
  */
 // prettier-ignore
 export const LINE_TOOLS = [
@@ -44,24 +46,24 @@ export const LINE_TOOLS = [
     { id: 'dedupe', title: 'Remove duplicate lines', icon: 'playlist-minus', run: removeDuplicateLines, byLine: true, report: createReport('Removed', countRemovedLines, 'duplicate line') },
     { id: 'trim', title: 'Trim spaces', icon: 'keyboard-space', run: trimSpaces, report: createReport('Trimmed', (before, after) => before.length - after.length, 'character') },
     { id: 'emoji', title: 'Remove emoji', icon: 'emoticon-remove-outline', run: removeEmoji, report: () => 'Removed emoji' },
-    ...inGroup('Clean up', [
+    ...assignGroup('Clean up', [
         { id: 'markers', title: 'Remove line markers', icon: 'format-clear', run: removeLineMarkers, byLine: true, report: createReport('Removed markers from', countChangedLines, 'line') },
         { id: 'dedupe-any-case', title: 'Remove duplicates, any case', icon: 'playlist-remove', run: removeDuplicatesAnyCase, byLine: true, report: createReport('Removed', countRemovedLines, 'duplicate line') },
         { id: 'blank-lines', title: 'Remove blank lines', icon: 'arrow-collapse-vertical', run: removeBlankLines, byLine: true, report: createReport('Removed', countRemovedLines, 'blank line') },
         { id: 'punctuation', title: 'Plain punctuation', icon: 'format-quote-close', run: plainPunctuation, report: () => 'Made the punctuation plain' },
     ]),
-    ...inGroup('Split and join', [
-        { id: 'split-commas', title: 'Split at commas', icon: 'call-split', run: splitAtCommas, byLine: true, report: createReport('Split into', (_before, after) => countLines(after), 'line') },
-        { id: 'join-commas', title: 'Join with commas', icon: 'call-merge', run: joinWithCommas, byLine: true, report: createReport('Joined', countLines, 'line') },
+    ...assignGroup('Split and join', [
+        { id: 'split-commas', title: 'Split at commas', icon: 'call-split', run: splitAtCommas, report: createReport('Split into', (_before, after) => countNonBlankLines(after), 'line') },
+        { id: 'join-commas', title: 'Join with commas', icon: 'call-merge', run: joinWithCommas, byLine: true, report: createReport('Joined', countNonBlankLines, 'line') },
         { id: 'join', title: 'Join wrapped lines', icon: 'wrap-disabled', run: joinWrappedLines, byLine: true, report: createReport('Removed', countRemovedLines, 'line break') },
         { id: 'mend-hyphens', title: 'Mend hyphenated words', icon: 'arrow-collapse-horizontal', run: mendHyphenatedWords, byLine: true, report: createReport('Mended', countRemovedLines, 'word') },
     ]),
-    ...inGroup('Case', [
+    ...assignGroup('Case', [
         { id: 'uppercase', title: 'UPPERCASE', icon: 'format-letter-case-upper', run: toUpperCase, report: () => 'Changed to uppercase' },
         { id: 'lowercase', title: 'lowercase', icon: 'format-letter-case-lower', run: toLowerCase, report: () => 'Changed to lowercase' },
         { id: 'capitalise', title: 'Capitalise Words', icon: 'format-letter-case', run: capitaliseWords, report: () => 'Capitalised each word' },
     ]),
-    ...inGroup('Arrange', [
+    ...assignGroup('Arrange', [
         { id: 'number', title: 'Number lines', icon: 'format-list-numbered', run: numberLines, byLine: true, report: createReport('Numbered', countChangedLines, 'line') },
         { id: 'reverse', title: 'Reverse lines', icon: 'swap-vertical', run: reverseLines, byLine: true, report: createReport('Reversed', countLines, 'line') },
         { id: 'align', title: 'Align columns', icon: 'view-column-outline', run: alignColumns, byLine: true, report: createReport('Aligned', countChangedLines, 'line') },
@@ -83,9 +85,9 @@ function getFirstLineEnd(text) {
 function getToolRange(tool, text, selection, skipFirstLine) {
     if (selection.start === selection.end)
         return { start: skipFirstLine ? getFirstLineEnd(text) : 0, end: text.length };
-    if (!tool.byLine) return selection;
     const { start, end } = wholeLines(text, selection);
-    return { start, end: Math.min(end + 1, text.length) };
+    const range = tool.byLine ? { start, end: Math.min(end + 1, text.length) } : selection;
+    return tool.adjustRange?.(text, range) ?? range;
 }
 
 /**

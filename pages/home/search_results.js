@@ -4,6 +4,7 @@ import Button from '../../components/button.js';
 import EmptyState from '../../components/empty_state.js';
 import Label from '../../components/label.js';
 import Spinner from '../../components/spinner.js';
+import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
 import { plural } from '../../core/text/plural.js';
 import NoteList from './note_list.js';
 import { useSearchResults } from './use_search.js';
@@ -32,7 +33,7 @@ function createRows(results) {
 
 /** The notes of `kind`, or of all kinds if it is null, that match `query`. `renderRow(summary, { match })` draws one. */
 export default function SearchResults({ query, kind, renderRow, roundButton, onShowAll }) {
-    const { status, results, unreadableCount } = useSearchResults(query);
+    const { status, results, unreadableCount } = useSearchResults(query, useNoteSummaries());
     const shownResults = useMemo(
         () => (kind ? results.filter(({ summary }) => summary.kind === kind) : results),
         [results, kind],

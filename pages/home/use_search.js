@@ -1,25 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../contexts/services_context.js';
-import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
 
 const NO_OUTCOME = { query: null, status: 'searching', results: [], unreadableCount: 0 };
 
-/** Returns `results` with their notes' current summaries. A note that was locked or deleted since is left out at once. */
-function refreshResults(results, summaries) {
-    if (results.length === 0) return results;
-    const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
-    return results
-        .filter(({ id, summary }) => summariesById.get(id)?.isLocked === summary.isLocked)
-        .map((result) => ({ ...result, summary: summariesById.get(result.id) }));
-}
-
 /**
- * Searches for `query`, and again whenever a note changes. Returns `{ status, results, unreadableCount }`, where
+ * Searches for `query`, and again whenever `summaries` changes. Returns `{ status, results, unreadableCount }`, where
  * `status` is 'searching', 'done' or 'failed'. The previous query's results stay until this one reports progress.
  */
-export function useSearchResults(query) {
+export function useSearchResults(query, summaries) {
     const { search, diagnostics } = useServices();
-    const summaries = useNoteSummaries();
     const [outcome, setOutcome] = useState(NO_OUTCOME);
 
     useEffect(() => {
@@ -40,16 +29,9 @@ export function useSearchResults(query) {
     }, [search, diagnostics, query, summaries]);
 
     const results = useMemo(
-        () => (outcome.summaries === summaries ? outcome.results : refreshResults(outcome.results, summaries)),
-        [outcome, summaries],
+        () => (outcome.summaries === summaries ? outcome.results : search.refreshResults(outcome.results)),
+        [search, outcome, summaries],
     );
     const status = outcome.query === query ? outcome.status : 'searching';
     return { status, results, unreadableCount: outcome.unreadableCount };
-}
-
-export function useSearch(summaries, query) {
-    const { status, results } = useSearchResults(query);
-    const isSearching = query.trim() !== '';
-    const found = useMemo(() => results.map(({ summary }) => summary), [results]);
-    return { isSearching, found: isSearching ? found : summaries, failed: status === 'failed' };
 }

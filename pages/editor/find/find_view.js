@@ -13,7 +13,7 @@ import { CORNER, GUTTER, ROW } from '../../../palette.js';
 import { LINE_BREAK_SYMBOL, parseFieldValue, TAB_SYMBOL } from './field_symbols.js';
 import FindField from './find_field.js';
 import FoundLines from './found_lines.js';
-import OptionToggle from './option_toggle.js';
+import OptionButton from './option_button.js';
 import { useFindForm } from './use_find_form.js';
 
 const UNCHANGED_MESSAGE = 'Nothing to change: the replacement is the same text';
@@ -96,30 +96,39 @@ export default function FindView({ note, readOnly, onClose }) {
                 <IconButton singleTap icon="close" label="Close find" onPress={() => closeAtMatch(currentIndex)} />
             </View>
             <View style={styles.options}>
-                <OptionToggle
+                <OptionButton
                     icon="format-letter-case"
                     label="Match case"
-                    value={matchCase}
-                    onChange={(value) => updateForm({ matchCase: value })}
+                    caption="Case"
+                    isOn={matchCase}
+                    onPress={() => updateForm({ matchCase: !matchCase })}
                 />
-                <OptionToggle
+                <OptionButton
                     icon="format-letter-matches"
                     label="Whole word"
-                    value={wholeWord}
-                    onChange={(value) => updateForm({ wholeWord: value })}
+                    caption="Word"
+                    isOn={wholeWord}
+                    onPress={() => updateForm({ wholeWord: !wholeWord })}
                 />
-                <IconButton
+                <OptionButton
                     icon="keyboard-return"
                     label="Insert line break"
+                    caption="Break"
                     onPress={() => insertSymbol(LINE_BREAK_SYMBOL)}
                 />
-                <IconButton icon="keyboard-tab" label="Insert tab" onPress={() => insertSymbol(TAB_SYMBOL)} />
+                <OptionButton
+                    icon="keyboard-tab"
+                    label="Insert tab"
+                    caption="Tab"
+                    onPress={() => insertSymbol(TAB_SYMBOL)}
+                />
                 {!readOnly && (
-                    <OptionToggle
+                    <OptionButton
                         icon="find-replace"
                         label="Show replace"
-                        value={isReplaceOpen}
-                        onChange={setReplaceOpen}
+                        caption="Replace"
+                        isOn={isReplaceOpen}
+                        onPress={() => setReplaceOpen(!isReplaceOpen)}
                     />
                 )}
                 <Announcement role="status" tone="accent" message={query && position} style={styles.position} />
@@ -171,7 +180,7 @@ const useStyles = themed((palette) => ({
     view: { flex: 1 },
     bar: { marginHorizontal: GUTTER },
     box: { ...ROW, borderRadius: CORNER.control, backgroundColor: palette.card },
-    options: { ...ROW, flexWrap: 'wrap', marginStart: 8, marginEnd: GUTTER },
+    options: { ...ROW, flexWrap: 'wrap', marginVertical: 2, marginStart: GUTTER - 2, marginEnd: GUTTER },
     position: { flexGrow: 1, textAlign: 'right' },
     replacing: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginBottom: 8 },
     replacement: { flexGrow: 100, flexBasis: 96 },

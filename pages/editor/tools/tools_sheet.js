@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Announcement from '../../../components/announcement.js';
 import IconButton from '../../../components/icon_button.js';
-import Label from '../../../components/label.js';
 import Sheet from '../../../components/sheet.js';
 import SwitchRow from '../../../components/switch_row.js';
 import { themed } from '../../../contexts/palette_context.js';
@@ -36,10 +35,10 @@ export default function ToolsSheet({ note, onClose }) {
     const canRedo = useObserved(note, ({ buffer }) => buffer.history.canRedo);
     const [skipFirstLine, setSkipFirstLine] = useState(false);
     // `sequence` remounts the announcement, so that a repeated message is spoken again.
-    const [outcome, setOutcome] = useState({ sequence: 0 });
+    const [outcome, setOutcome] = useState({ message: null, tone: 'accent', sequence: 0 });
     const groups = useMemo(() => groupTools(kind, text), [kind, text]);
 
-    const showOutcome = (message, tone = 'ink') => setOutcome({ message, tone, sequence: outcome.sequence + 1 });
+    const showOutcome = (message, tone = 'accent') => setOutcome({ message, tone, sequence: outcome.sequence + 1 });
 
     function runTool(tool) {
         try {
@@ -48,6 +47,11 @@ export default function ToolsSheet({ note, onClose }) {
             diagnostics.recordError('tool', error);
             showOutcome(getUserMessage(error), 'danger');
         }
+    }
+
+    function changeSkipFirstLine(value) {
+        setSkipFirstLine(value);
+        showOutcome(null);
     }
 
     function undo() {
@@ -73,10 +77,12 @@ export default function ToolsSheet({ note, onClose }) {
             }
             subheader={
                 <View style={styles.status}>
-                    <Label type="detail" tone="accent">
-                        {describeScope(text, selection, { skipFirstLine })}
-                    </Label>
-                    <Announcement key={outcome.sequence} role="status" message={outcome.message} tone={outcome.tone} />
+                    <Announcement
+                        key={outcome.sequence}
+                        role="status"
+                        message={outcome.message ?? describeScope(text, selection, { skipFirstLine })}
+                        tone={outcome.tone}
+                    />
                 </View>
             }
             onDismiss={onClose}
@@ -86,7 +92,7 @@ export default function ToolsSheet({ note, onClose }) {
                     label="Skip first line"
                     value={skipFirstLine}
                     style={styles.switch}
-                    onChange={setSkipFirstLine}
+                    onChange={changeSkipFirstLine}
                 />
             )}
             {groups.map(([title, tools]) => (
@@ -97,7 +103,6 @@ export default function ToolsSheet({ note, onClose }) {
 }
 
 const useStyles = themed((palette) => ({
-    // It has room for both lines from the start, so that the tools don't move when an outcome appears.
-    status: { minHeight: 48, paddingHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: palette.rule },
+    status: { paddingBottom: 8, paddingHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: palette.rule },
     switch: { marginBottom: -16 },
 }));
