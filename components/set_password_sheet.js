@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { checkNewPassword } from '../core/lock/lock.js';
+import { checkNewPassword } from '../core/lock/password_key.js';
 import Announcement from './announcement.js';
 import Button from './button.js';
 import Field from './field.js';
@@ -9,8 +9,23 @@ import Sheet from './sheet.js';
 import SwitchRow from './switch_row.js';
 import { usePassword } from './use_password.js';
 
-/** Sets a note's password, or changes the one whose `salt` is given. Closes with true once `onSubmit` has done so. */
-export default function SetPasswordSheet({ salt, titleShown = false, onSubmit, onClose }) {
+const NOTE_WORDING = {
+    title: 'Lock this note',
+    verb: 'Lock note',
+    warning: 'Without it, nobody can open this note or its history.',
+    progress: 'Encrypting history',
+};
+const JOURNAL_WORDING = {
+    title: 'Lock your journal',
+    verb: 'Lock journal',
+    warning:
+        'Without it, nobody can open your entries. It covers every entry that has no password of its own, and each new one.',
+    progress: 'Locking entries',
+};
+
+/** Sets a note's or the journal's password, or changes the one whose `salt` is given. Closes with true once `onSubmit` has. */
+export default function SetPasswordSheet({ salt, isJournal = false, titleShown = false, onSubmit, onClose }) {
+    const wording = isJournal ? JOURNAL_WORDING : NOTE_WORDING;
     const form = usePassword(salt);
     const [password, setPassword] = useState('');
     const [confirmation, setConfirmation] = useState('');
@@ -27,10 +42,8 @@ export default function SetPasswordSheet({ salt, titleShown = false, onSubmit, o
         });
 
     return (
-        <Sheet title={salt ? 'Change password' : 'Lock this note'} onDismiss={() => form.busy || onClose()}>
-            <Label>
-                A forgotten password cannot be recovered. Without it, nobody can open this note or its history.
-            </Label>
+        <Sheet title={salt ? 'Change password' : wording.title} onDismiss={() => form.busy || onClose()}>
+            <Label>{`A forgotten password cannot be recovered. ${wording.warning}`}</Label>
             {salt && (
                 <Field
                     {...form.field}
@@ -62,7 +75,7 @@ export default function SetPasswordSheet({ salt, titleShown = false, onSubmit, o
                 onChangeText={setConfirmation}
                 onSubmitEditing={submit}
             />
-            <SwitchRow label="Show title in list" value={showTitle} onChange={setShowTitle} />
+            {!isJournal && <SwitchRow label="Show title in list" value={showTitle} onChange={setShowTitle} />}
             {form.countdown && (
                 <Label role="timer" type="detail" tone="danger">
                     {form.countdown}
@@ -72,11 +85,11 @@ export default function SetPasswordSheet({ salt, titleShown = false, onSubmit, o
             {form.progress && (
                 <ProgressBar
                     {...form.progress}
-                    label={`Sealing history: ${form.progress.done} of ${form.progress.total}`}
+                    label={`${wording.progress}: ${form.progress.done} of ${form.progress.total}`}
                 />
             )}
             <Button
-                title={salt ? 'Change password' : 'Lock note'}
+                title={salt ? 'Change password' : wording.verb}
                 busy={form.busy}
                 disabled={form.mustWait}
                 onPress={submit}

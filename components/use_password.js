@@ -2,22 +2,26 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/services_context.js';
 import { useSubmission } from '../contexts/use_submission.js';
 
+const FIELD_ERROR_CODES = ['wrong-password', 'empty-password'];
+
+const getLockoutSeconds = (throttle, salt) => Math.ceil(throttle.getRemainingLockout(salt) / 1000);
+
 /**
  * A form that takes an existing password: its submission, the props for its field, and the countdown after too many
  * wrong ones. `submit` passes its task the password and `onProgress`.
  */
 export function usePassword(salt) {
-    const { locks, system } = useServices();
+    const { throttle, system } = useServices();
     const submission = useSubmission();
     const [password, setPassword] = useState('');
-    const [wait, setWait] = useState(() => Math.ceil(locks.attempts.waitLeft(salt) / 1000));
+    const [wait, setWait] = useState(() => getLockoutSeconds(throttle, salt));
     const mustWait = wait > 0;
 
     useEffect(() => {
         if (!mustWait) return;
-        const timer = setInterval(() => setWait(Math.ceil(locks.attempts.waitLeft(salt) / 1000)), 250);
+        const timer = setInterval(() => setWait(getLockoutSeconds(throttle, salt)), 250);
         return () => clearInterval(timer);
-    }, [locks, salt, mustWait]);
+    }, [throttle, salt, mustWait]);
 
     const submit = (task) =>
         mustWait ||
@@ -26,24 +30,24 @@ export function usePassword(salt) {
                 if (error.code === 'wrong-password') {
                     system.vibrate();
                     setPassword('');
-                    setWait(Math.ceil(locks.attempts.waitLeft(salt) / 1000));
+                    setWait(getLockoutSeconds(throttle, salt));
                 }
                 throw error;
             }),
         );
 
-    const isWrong = submission.failure?.code === 'wrong-password';
+    const isFieldError = FIELD_ERROR_CODES.includes(submission.failure?.code);
     return {
         ...submission,
         submit,
         mustWait,
         countdown: mustWait ? `Too many attempts. Try again in ${wait} s.` : null,
-        failure: isWrong ? null : submission.failure,
+        failure: isFieldError ? null : submission.failure,
         field: {
             secureTextEntry: true,
             value: password,
             onChangeText: setPassword,
-            error: isWrong && submission.failure.message,
+            error: isFieldError && submission.failure.message,
         },
     };
 }

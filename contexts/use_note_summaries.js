@@ -2,33 +2,36 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from './services_context.js';
 
-const REST_MS = 200;
+const THROTTLE_MS = 200;
 
 /**
- * The live notes' cards. A flood of changes renders a few times a second, and a page under another doesn't render
- * at all, unless a note has been locked or deleted.
+ * Returns the live notes' summaries. Renders are throttled, and a page under another doesn't render at all,
+ * unless a note has been locked or deleted.
  */
 export function useNoteSummaries() {
     const { notebook, clock } = useServices();
     const isFocused = useIsFocused();
     const subscribe = useCallback(
         (render) => {
-            let cancelRest = null;
-            let isBehind = false;
-            const renderAndRest = () => {
-                isBehind = false;
+            let cancelThrottle = null;
+            let isStale = false;
+            const renderAndThrottle = () => {
+                isStale = false;
                 render();
-                cancelRest = clock.after(REST_MS, () => (isBehind ? renderAndRest() : (cancelRest = null)));
+                cancelThrottle = clock.after(THROTTLE_MS, () =>
+                    isStale ? renderAndThrottle() : (cancelThrottle = null),
+                );
             };
-            const unsubscribe = notebook.subscribe(({ card, earlier }) => {
-                const hidesText = earlier && (card.salt !== earlier.salt || card.deleted !== earlier.deleted);
+            const unsubscribe = notebook.subscribe(({ summary, previous }) => {
+                const hidesText =
+                    previous && (summary.salt !== previous.salt || summary.isDeleted !== previous.isDeleted);
                 if (!isFocused && !hidesText) return;
-                if (cancelRest) isBehind = true;
-                else renderAndRest();
+                if (cancelThrottle) isStale = true;
+                else renderAndThrottle();
             });
             return () => {
                 unsubscribe();
-                cancelRest?.();
+                cancelThrottle?.();
             };
         },
         [notebook, clock, isFocused],

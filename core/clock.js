@@ -23,3 +23,6 @@ export function createPacer(clock) {
         slice = startSlice();
     };
 }
+
+/** Returns whether `value` is a time in milliseconds that a Date can format. */
+export const isTime = (value) => typeof value === 'number' && Math.abs(value) < 2.5e14;

@@ -41,15 +41,18 @@ const DEMO_NOTES = [
 
 async function fillIfEmpty(device) {
     let time = device.clock.now();
-    const { notebook, locks, store, sync } = await startServices({
+    const { notebook, sessions, locks, maintenance, store, sync } = await startServices({
         ...device,
         clock: { ...device.clock, now: () => time },
     });
     sync.stop();
+    await maintenance.launchTasks;
     for (const [hoursAgo, flags, text, lock] of notebook.summaries.size === 0 ? DEMO_NOTES : []) {
         time = device.clock.now() - hoursAgo * HOUR;
-        const { id } = await notebook.save(notebook.blank(flags), { text });
-        if (lock) await locks.setPassword(id, { password: DEMO_PASSWORD, ...lock });
+        const note = sessions.start(flags);
+        note.replaceText(text);
+        await note.close();
+        if (lock) await locks.setPassword(note.id, { password: DEMO_PASSWORD, ...lock });
     }
     await store.flush();
 }
@@ -57,5 +60,5 @@ async function fillIfEmpty(device) {
 /** The same device, whose storage opens only once an empty notebook has been given the demo notes. */
 export function withDemoNotes(device) {
     const filled = fillIfEmpty(device);
-    return { ...device, storage: { ...device.storage, keys: () => filled.then(device.storage.keys) } };
+    return { ...device, storage: { ...device.storage, read: (keys) => filled.then(() => device.storage.read(keys)) } };
 }

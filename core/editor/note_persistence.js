@@ -1,119 +1,147 @@
-import { UserFacingError } from '../errors.js';
-import { KINDS } from '../kinds/kinds.js';
-import { openBody, openLock } from '../lock/lock.js';
-import { TIMED, VERSION_INTERVAL_MS } from '../notebook/history.js';
-import { isLocked } from '../notebook/note.js';
+import { VersionTracker } from '../history/version_policy.js';
+import { createKeyring } from '../lock/keyring.js';
+import { isLocked } from '../lock/lock.js';
+import { decryptText } from '../lock/stored_text.js';
+import { completeFlagChanges, isLive } from '../notes/note.js';
+import { checkFlagChanges } from '../notes/notebook.js';
 import { createQueue } from '../queue.js';
+import { getViewStateKey } from '../storage/keys.js';
 import { isBlank } from '../text/lines.js';
-import { firstLine } from '../text/title.js';
 import { createAutosave } from './autosave.js';
+import { hasSameWrites, saveEdit } from './save_edit.js';
 
+/** Another device's text replaces the open one only after typing has paused for this long. */
 const IDLE_DELAY_MS = 3000;
-const MIN_LARGE_REMOVAL_LENGTH = 200;
 
-/** Keeps an open note and its stored note in step. `host` is the OpenNote's side. */
+/** Keeps an open note and its stored note in step: it saves the one, and follows changes to the other. */
 export class NotePersistence {
     saveError = null;
     isFinished = false;
-    #services;
+    #dependencies;
     #host;
     #autosave;
+    #versionTracker;
     #enqueue = createQueue();
+    /** `{ note, text }`: the stored note that the open text derives from. */
+    #basis;
     #savedText;
+    #savedViewState;
     #editedAt = -Infinity;
-    #timedVersionAt = null;
-    #dueVersions = [];
-    #startedEmpty;
+    #isDiscardedIfEmpty;
     #isClosed = false;
     #unsubscribe;
     #cancelReload = null;
 
-    constructor(services, host, note, text, unlockedKeys) {
-        this.#services = services;
-        this.#host = host;
-        this.note = note;
-        this.unlockedKeys = unlockedKeys;
-        this.viewState = services.store.value(`view-${note.id}`) ?? {};
+    /** `unlockedKeys` is a locked note's password key. A new journal entry may be locked and have none. */
+    constructor(
+        { notebook, store, merger, changeTracker, journalLock, deletedNotes, crypto, clock, diagnostics },
+        { note, text, unlockedKeys = null, viewState = {} },
+    ) {
+        this.#dependencies = {
+            notebook,
+            store,
+            merger,
+            changeTracker,
+            journalLock,
+            deletedNotes,
+            crypto,
+            clock,
+            diagnostics,
+        };
+        this.#basis = { note, text };
         this.#savedText = text;
-        this.#startedEmpty = !this.isStored;
-        this.#autosave = createAutosave(services.clock, () => this.save());
-        this.#unsubscribe = services.notebook.subscribe(
-            ({ summary }) => summary.id === note.id && this.#requestReload(),
-        );
+        this.flags = note.flags;
+        this.unlockedKeys = unlockedKeys;
+        this.viewState = this.#savedViewState = viewState;
+        this.#isDiscardedIfEmpty = !this.isStored;
+        this.#autosave = createAutosave(clock, () => this.save());
+        this.#versionTracker = new VersionTracker(clock);
     }
 
-    get flags() {
-        return this.note.flags;
+    get note() {
+        return this.#basis.note;
     }
 
     get isLocked() {
-        return isLocked(this.note.content);
+        return isLocked(this.note.lock) || this.#dependencies.journalLock.appliesTo(this.flags);
     }
 
     get isStored() {
-        return this.note.content.stamp !== undefined;
+        return this.#dependencies.notebook.summaries.has(this.note.id);
     }
 
-    get idleDelay() {
-        const remaining = this.#editedAt + IDLE_DELAY_MS - this.#services.clock.elapsed();
-        return remaining > 0 ? remaining : this.#host.getText() === this.#savedText ? 0 : IDLE_DELAY_MS;
+    /** Connects an OpenNote's `host`. A closed note whose save keeps failing is attached again when it is reopened. */
+    attachHost(host) {
+        this.#host = host;
+        this.#isClosed = false;
+        this.#unsubscribe = this.#dependencies.notebook.subscribe(({ summary, noteChanged }) => {
+            if (summary.id === this.note.id && noteChanged) this.#requestReload();
+        });
+        return this;
     }
 
     setViewState(changes) {
+        if (Object.keys(changes).every((name) => changes[name] === this.viewState[name])) return;
         this.viewState = { ...this.viewState, ...changes };
+        if (this.#isClosed) this.#saveViewState();
+        else this.#autosave.touch();
+    }
+
+    recordEdit(edit) {
+        this.#versionTracker.recordEdit(edit);
+        this.#editedAt = this.#dependencies.clock.elapsed();
         this.#autosave.touch();
     }
 
-    recordEdit({ previousText, change, reason }) {
-        const { clock } = this.#services;
-        const { length } = previousText;
-        if (length >= MIN_LARGE_REMOVAL_LENGTH && change.to - change.from > length / 2) reason ??= 'removal';
-        if (this.#timedVersionAt === null || Math.abs(clock.now() - this.#timedVersionAt) >= VERSION_INTERVAL_MS) {
-            this.#timedVersionAt = clock.now();
-            reason ??= TIMED;
-        }
-        if (reason && length > 0) this.#dueVersions.push({ body: previousText, reason });
-        this.#editedAt = clock.elapsed();
-        this.#autosave.touch();
+    /** Shows `changes` at once, and takes them back if they can't be stored. */
+    async setFlags(changes) {
+        checkFlagChanges(this.flags, changes);
+        const previousFlags = this.flags;
+        const flags = completeFlagChanges({ ...this.note, flags: previousFlags }, changes);
+        this.#showFlags({ ...previousFlags, ...flags });
+        await this.#serialize(async () => {
+            if (!this.isStored) return;
+            await this.#update((transaction) => transaction.writeFlags(flags)).catch((error) => {
+                this.#showFlags(previousFlags);
+                throw error;
+            });
+        });
     }
 
-    setFlags(changes) {
-        const defaults = changes.kind ? Object.entries(KINDS[changes.kind].startingFlags(this.note.createdAt)) : [];
-        const flags = { ...Object.fromEntries(defaults.filter(([name]) => !(name in this.flags))), ...changes };
-        const showFlags = () => {
-            this.note = { ...this.note, flags: { ...this.flags, ...flags } };
-            this.#host.notifyChange();
-        };
-        showFlags();
-        return this.#serialize(() =>
-            this.isStored ? this.#services.notebook.setFlags(this.note.id, flags) : showFlags(),
-        );
-    }
-
-    save({ evenEmpty = false } = {}) {
+    /** Resolves to whether the text was stored. A failed save is retried. */
+    save({ evenIfEmpty = false } = {}) {
         this.#autosave.cancel();
         return this.#serialize(async () => {
-            const isLast = this.#isClosed;
-            this.saveError = await this.#write(evenEmpty, isLast).then(
-                () => null,
-                (error) => error,
-            );
-            if (this.saveError) this.#autosave.touch();
-            else if (isLast && this.unlockedKeys) this.#discardSecrets();
-            this.isFinished = isLast && !this.saveError;
+            if (this.isFinished) return true;
+            const isLastSave = this.#isClosed;
+            try {
+                await Promise.all([this.#saveText(evenIfEmpty), this.#saveViewState()]);
+                this.saveError = null;
+            } catch (error) {
+                this.#dependencies.diagnostics.recordError('save', error);
+                this.saveError = error;
+                this.#autosave.touch();
+            }
+            if (isLastSave && this.#isClosed && !this.saveError) await this.#finish();
             this.#host.notifyChange();
             return !this.saveError;
         });
     }
 
     async changeLock(change) {
-        if (!(await this.save({ evenEmpty: true })))
-            throw new UserFacingError('unsaved', 'The note could not be saved first.');
+        if (!(await this.save({ evenIfEmpty: true }))) throw this.saveError;
         await this.#serialize(async () => {
             this.unlockedKeys = (await change()) ?? null;
+            this.#isDiscardedIfEmpty = false;
             this.#editedAt = -Infinity;
             await this.#reload();
         });
+    }
+
+    async refresh() {
+        await this.save();
+        this.#editedAt = -Infinity;
+        if (this.isStored) await this.#requestReload();
     }
 
     close() {
@@ -123,71 +151,142 @@ export class NotePersistence {
         return this.save();
     }
 
+    /** Gives up the text that could not be saved, for a note that the writer is deleting. */
+    abandon() {
+        this.#autosave.cancel();
+        this.#release();
+        this.#host.notifyChange();
+    }
+
     #serialize(task) {
         return this.#enqueue('note', task);
     }
 
-    async #write(evenEmpty, isLast) {
-        const { notebook, store } = this.#services;
-        const { unlockedKeys: lock, note } = this;
-        const text = this.#host.getText();
-        const versions = [...this.#dueVersions];
-        const changed = this.isStored ? text !== this.#savedText : evenEmpty || !isBlank(text) || versions.length > 0;
-        if (changed || versions.length > 0) {
-            const copies =
-                note.content.copies && firstLine(text) === firstLine(this.#savedText) ? note.content.copies : undefined;
-            const saved = await notebook.save(note, { text: changed ? text : undefined, copies, lock, versions });
-            if (saved) this.note = { ...saved, flags: this.flags };
-            this.#savedText = text;
-            this.#dueVersions.splice(0, versions.length);
-        }
-        if (this.isStored && Object.keys(this.viewState).length > 0) store.putValue(`view-${note.id}`, this.viewState);
-        // A new note left empty is not kept, unless its history holds words.
-        const isAbandoned = isLast && this.#startedEmpty && isBlank(text) && !this.flags.readOnly;
-        if (isAbandoned && this.isStored && (await this.#services.versions.list(note.id, lock)).versions.length === 0) {
-            if ((await notebook.read(note.id)).content.stamp === this.note.content.stamp)
-                await notebook.remove(note.id);
-        }
+    #showFlags(flags) {
+        this.flags = flags;
+        this.#host.notifyChange();
     }
 
-    #discardSecrets() {
+    /** Runs `change`, which may return a new basis, and locks the note in the same transaction if the journal requires it. */
+    async #update(change, options) {
+        const { notebook, journalLock } = this.#dependencies;
+        const changeAndLock = async (transaction) => {
+            const basis = (await change(transaction)) ?? this.#basis;
+            const isCurrent = hasSameWrites(transaction.note, basis.note);
+            const passwordKey = await journalLock.lockEntry(transaction);
+            return { basis: isCurrent ? { ...basis, note: transaction.note } : basis, passwordKey };
+        };
+        const keyring = createKeyring(this.unlockedKeys);
+        const { basis, passwordKey } = await notebook.update(this.note.id, changeAndLock, { keyring, ...options });
+        this.#basis = basis;
+        this.unlockedKeys = passwordKey ?? this.unlockedKeys;
+    }
+
+    async #saveText(evenIfEmpty) {
+        const text = this.#host.getText();
+        const { versions, confirm } = this.#versionTracker.prepareSave(this.#savedText, text);
+        const isChanged = this.isStored
+            ? text !== this.#savedText
+            : evenIfEmpty || !isBlank(text) || versions.length > 0;
+        if (!isChanged && versions.length === 0) return;
+        const basis = this.isStored ? this.#basis : { ...this.#basis, note: { ...this.note, flags: this.flags } };
+        const saveWithVersions = (keptVersions) => {
+            const edit = { basis, text: isChanged ? text : undefined, versions: keptVersions };
+            return this.#update((transaction) => saveEdit(transaction, edit, this.#dependencies), {
+                allowDamaged: isChanged,
+            });
+        };
+        await saveWithVersions(versions).catch((error) => {
+            // A paste that never fit, and that the writer has taken back, must not block the save as a version.
+            const storedVersions = versions.filter((version) => version.text === this.#savedText);
+            if (error.code !== 'storage-full' || storedVersions.length === versions.length) throw error;
+            return saveWithVersions(storedVersions);
+        });
+        this.#savedText = text;
+        confirm();
+    }
+
+    /** The store logs a failure, which costs only the position and so is not reported. */
+    async #saveViewState() {
+        const { notebook, store } = this.#dependencies;
+        const summary = notebook.summaries.get(this.note.id);
+        if (this.viewState === this.#savedViewState || !summary || summary.isDeleted) return;
+        this.#savedViewState = this.viewState;
+        await Promise.allSettled([store.commit([[getViewStateKey(summary.id), this.viewState]])]);
+    }
+
+    async #finish() {
+        const { notebook, deletedNotes, diagnostics } = this.#dependencies;
+        const { id } = this.note;
+        // A new note left empty is not kept, unless its history holds words or another device has written in it.
+        const isAbandoned = this.#isDiscardedIfEmpty && isBlank(this.#savedText) && !this.flags.readOnly;
+        try {
+            const isErasable = isAbandoned && this.isStored && !notebook.summaries.get(id).hasHistory;
+            if (isErasable && hasSameWrites(await notebook.readNote(id), this.note)) await deletedNotes.eraseNote(id);
+        } catch (error) {
+            diagnostics.recordError('save.discard', error);
+        }
+        await this.#saveViewState();
+        this.#release();
+    }
+
+    #release() {
+        this.isFinished = true;
+        this.saveError = null;
+        if (!this.isLocked) return;
         this.unlockedKeys = null;
-        this.#host.discardText();
         this.#savedText = '';
-        this.#startedEmpty = false;
+        this.#basis = { note: this.note, text: '' };
+        this.#host.discardText();
+    }
+
+    #getIdleDelay() {
+        const remainingDelay = this.#editedAt + IDLE_DELAY_MS - this.#dependencies.clock.elapsed();
+        if (remainingDelay > 0) return remainingDelay;
+        return this.#host.getText() === this.#savedText ? 0 : IDLE_DELAY_MS;
     }
 
     #requestReload() {
         this.#cancelReload?.();
-        this.#serialize(() => this.#reload()).catch((error) => {
-            if (error.code === 'damaged') this.#host.close('damaged');
-            else this.#scheduleReload();
+        return this.#serialize(() => this.#reload()).catch((error) => {
+            if (error.code === 'damaged') return this.#host.close('damaged');
+            if (error.code === 'missing-key') return this.#host.close('relocked');
+            this.#dependencies.diagnostics.recordError('reload', error);
+            this.#scheduleReload(IDLE_DELAY_MS);
         });
     }
 
-    #scheduleReload() {
+    #scheduleReload(delay) {
         this.#cancelReload?.();
-        if (this.#isClosed) return;
-        this.#cancelReload = this.#services.clock.after(this.idleDelay || IDLE_DELAY_MS, () => this.#requestReload());
+        if (!this.#isClosed) this.#cancelReload = this.#dependencies.clock.after(delay, () => this.#requestReload());
     }
 
     async #reload() {
         if (this.#isClosed) return;
-        const { notebook, crypto } = this.#services;
-        const stored = await notebook.read(this.note.id);
-        const { content } = stored;
-        if (content.stamp !== this.note.content.stamp) {
-            const sameLock = isLocked(content) && !content.deleted && content.salt === this.unlockedKeys?.salt;
-            const unlockedKeys = sameLock ? await openLock(crypto, content, this.unlockedKeys.bits) : null;
-            const text = unlockedKeys ? await openBody(crypto, unlockedKeys, content) : content.body;
-            if (this.idleDelay > 0) return this.#scheduleReload();
-            if (text === undefined) return void this.#host.close(content.deleted ? 'deleted' : 'relocked');
-            this.unlockedKeys = unlockedKeys;
-            this.#savedText = text;
-            this.#timedVersionAt = null;
-            this.#host.applyRemoteText(text);
+        const { notebook, merger, crypto } = this.#dependencies;
+        const { id } = this.note;
+        const keyring = createKeyring(this.unlockedKeys);
+        let stored = await notebook.readNote(id);
+        if (hasSameWrites(stored, this.note)) {
+            this.#basis = { ...this.#basis, note: stored };
+            return this.#showFlags(stored.flags);
         }
-        this.note = stored;
-        this.#host.notifyChange();
+        if (this.#getIdleDelay() > 0) return this.#scheduleReload(this.#getIdleDelay());
+        if (!isLive(stored)) return void this.#host.close('deleted');
+        if (isLocked(stored.lock) && stored.lock.salt !== this.unlockedKeys?.salt)
+            return void this.#host.close('relocked');
+
+        if (isLocked(stored.lock) && notebook.summaries.get(id).hasConflict) {
+            await notebook.update(id, (transaction) => merger.combineIfEnabled(transaction), { keyring });
+            stored = await notebook.readNote(id);
+        }
+        const text = await decryptText(crypto, stored.content, stored.lock, keyring);
+        if (this.#getIdleDelay() > 0) return this.#scheduleReload(this.#getIdleDelay());
+        if (!isLocked(stored.lock)) this.unlockedKeys = null;
+        this.#basis = { note: stored, text };
+        this.#savedText = text;
+        this.#versionTracker.restartInterval();
+        this.#host.applyRemoteText(text);
+        this.#showFlags(stored.flags);
     }
 }

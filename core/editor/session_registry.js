@@ -1,102 +1,174 @@
-import { openBody } from '../lock/lock.js';
-import { isLocked } from '../notebook/note.js';
+import { createChangedElsewhereError } from '../errors.js';
+import { createKeyring } from '../lock/keyring.js';
+import { decryptText } from '../lock/stored_text.js';
+import { isLive } from '../notes/note.js';
 import { Observable } from '../observable.js';
-import { createChangedElsewhereError, UserFacingError } from '../errors.js';
+import { getViewStateKey } from '../storage/keys.js';
 import { NotePersistence } from './note_persistence.js';
 import { OpenNote } from './open_note.js';
 
-const RELOCK_MS = 60_000;
+const RELOCK_DELAY_MS = 60_000;
+/** How far the date may fall behind the monotonic clock before it counts as having been set back. */
+const CLOCK_TOLERANCE_MS = 2000;
 
 /** The notes that are open. Pages find theirs here by id, so that no text or key travels in a route. */
 export class SessionRegistry extends Observable {
-    /** False from the moment the app leaves the front, until it is back and overdue locks are closed. */
+    /** False from the moment the app leaves the foreground, until it is back and overdue locks are closed. */
     isForeground = true;
-    #services;
-    #notes = new Map();
-    #persistences = new Map();
-    #leftAt = null;
-    #cancelRelock = null;
+    #dependencies;
+    /** `{ note, persistence }` by id, until the note is closed and saved. */
+    #sessions = new Map();
+    #background = null;
 
-    constructor(services) {
+    constructor({
+        notebook,
+        store,
+        settings,
+        merger,
+        changeTracker,
+        journalLock,
+        deletedNotes,
+        crypto,
+        clock,
+        diagnostics,
+        locale,
+    }) {
         super();
-        this.#services = services;
-        services.store.subscribe(() => this.emit());
-    }
-
-    get(id) {
-        return this.#notes.get(id);
+        this.#dependencies = {
+            notebook,
+            store,
+            settings,
+            merger,
+            changeTracker,
+            journalLock,
+            deletedNotes,
+            crypto,
+            clock,
+            diagnostics,
+            locale,
+        };
+        settings.subscribe(() => this.emit());
     }
 
     /** Why a save is being retried: 'storage-full', 'storage' or 'internal'. Null while every save succeeds. */
     get saveFailure() {
-        if (this.#services.store.failing) return 'storage-full';
-        return [...this.#notes.values()].some((note) => note.saveError) ? 'internal' : null;
+        const error =
+            this.#listNotes().find((note) => note.saveError)?.saveError ?? this.#dependencies.settings.writeError;
+        if (!error) return null;
+        return error.code === 'storage-full' || error.code === 'storage' ? error.code : 'internal';
     }
 
-    /** How long a change from another device to this note should wait. */
-    busyFor = (id) => (this.get(id) ? this.#persistences.get(id).idleDelay : 0);
+    get(id) {
+        return this.#sessions.get(id)?.note;
+    }
+
+    /** Returns a closed note whose text exists only in memory, because its save keeps failing. */
+    findUnsavedNote() {
+        return this.#listNotes().find((note) => note.closed && note.saveError);
+    }
 
     start(flags) {
-        return this.#add(this.#services.notebook.blank(flags), '', null);
+        const { notebook, journalLock } = this.#dependencies;
+        const unlockedKeys = journalLock.appliesTo(flags)
+            ? journalLock.unlockedKeysBySalt.get(journalLock.summary.salt)
+            : null;
+        return this.#addSession(
+            '',
+            new NotePersistence(this.#dependencies, { note: notebook.createNote(flags), text: '', unlockedKeys }),
+        );
     }
 
-    /** A stored note and its text. A locked one takes its open lock. */
-    async read(id, lock) {
-        const { notebook, crypto } = this.#services;
-        const note = await notebook.read(id);
-        const { content } = note;
-        if (content.deleted || content.salt !== lock?.salt) throw createChangedElsewhereError();
-        return { note, text: isLocked(content) ? await openBody(crypto, lock, content) : content.body };
-    }
-
-    async open(id, lock = null) {
-        if (this.get(id) && !(await this.get(id).close())) {
-            throw new UserFacingError('unsaved', 'This note’s last edit is still being saved. Try again in a moment.');
+    /** Returns a stored `note` and its `text`. A locked one takes its password key. */
+    async read(id, unlockedKeys) {
+        const { notebook, crypto } = this.#dependencies;
+        const note = await notebook.readNote(id);
+        if (!isLive(note) || note.lock.salt !== unlockedKeys?.salt) throw createChangedElsewhereError();
+        try {
+            return { note, text: await decryptText(crypto, note.content, note.lock, createKeyring(unlockedKeys)) };
+        } catch (error) {
+            if (error.code === 'damaged') notebook.reportCorruptText(note);
+            throw error;
         }
-        const { note, text } = await this.read(id, lock);
-        return this.#add(note, text, lock);
+    }
+
+    /** Opens a stored note. One whose last save is still failing opens with that unsaved text. */
+    async open(id, unlockedKeys = null) {
+        const { notebook, store } = this.#dependencies;
+        const previous = this.#sessions.get(id);
+        if (previous && !(await previous.note.close())) {
+            if (previous.note.isLocked && !unlockedKeys) throw createChangedElsewhereError();
+            return this.#addSession(previous.note.text, previous.persistence);
+        }
+        const [{ note, text }, { value: viewState }] = await Promise.all([
+            this.read(id, unlockedKeys),
+            store.read(getViewStateKey(id), (value) => typeof value === 'object'),
+        ]);
+        notebook.prefetchHistory(id);
+        return this.#addSession(text, new NotePersistence(this.#dependencies, { note, text, unlockedKeys, viewState }));
+    }
+
+    /** Saves an open note, and shows any change from another device that was waiting for typing to pause. */
+    async refreshNote(id) {
+        await this.#sessions.get(id)?.persistence.refresh();
+    }
+
+    /** Closes a note that is about to be deleted, and drops any text of it that can't be saved. */
+    async closeForDeletion(id) {
+        const session = this.#sessions.get(id);
+        if (session && !(await session.note.close())) session.persistence.abandon();
     }
 
     async saveAll() {
-        return (await Promise.all([...this.#notes.values()].map((note) => note.save()))).every(Boolean);
+        return (await Promise.all(this.#listNotes().map((note) => note.save()))).every(Boolean);
     }
 
     /** Takes the platform's 'active', 'inactive' or 'background'. */
     setAppState(state) {
-        const { clock } = this.#services;
-        if (state === 'background' && this.#leftAt === null) {
-            this.#leftAt = clock.now();
-            this.#cancelRelock = clock.after(RELOCK_MS, () => this.#relock());
-        } else if (state === 'active' && this.#leftAt !== null) {
-            // Timers stop in the background, so the dates decide. A clock that was set back counts as too long.
-            const away = clock.now() - this.#leftAt;
-            if (away >= RELOCK_MS || away < 0) this.#relock();
-            this.#cancelRelock();
-            this.#leftAt = null;
+        const { clock } = this.#dependencies;
+        if (state === 'background' && !this.#background) {
+            const cancelRelock = clock.after(RELOCK_DELAY_MS, () => this.#relock());
+            this.#background = { date: clock.now(), elapsed: clock.elapsed(), cancelRelock };
+        } else if (state === 'active' && this.#background) {
+            if (this.#isRelockDue()) this.#relock();
+            this.#background.cancelRelock();
+            this.#background = null;
         }
         this.isForeground = state === 'active';
-        for (const note of this.isForeground ? [] : this.#notes.values()) note.commitInput();
-        if (!this.isForeground) this.saveAll();
+        if (!this.isForeground) {
+            for (const note of this.#listNotes()) note.commitInput();
+            this.saveAll();
+        }
         this.emit();
     }
 
-    #relock() {
-        for (const note of this.#notes.values()) if (note.unlockedKeys) note.close('relocked');
+    #listNotes() {
+        return [...this.#sessions.values()].map(({ note }) => note);
     }
 
-    #add(stored, text, lock) {
-        const note = new OpenNote(text, this.#services, (host) =>
-            this.#persistences
-                .set(stored.id, new NotePersistence(this.#services, host, stored, text, lock))
-                .get(stored.id),
+    /** Timers stop in the background, the monotonic clock stops while the phone sleeps, and the date can be set back. */
+    #isRelockDue() {
+        const { clock } = this.#dependencies;
+        const durationByDate = clock.now() - this.#background.date;
+        const monotonicDuration = clock.elapsed() - this.#background.elapsed;
+        return (
+            Math.max(durationByDate, monotonicDuration) >= RELOCK_DELAY_MS ||
+            durationByDate < monotonicDuration - CLOCK_TOLERANCE_MS
         );
-        this.#notes.set(note.id, note);
-        this.#services.store.prepareWrite(note.id);
-        let saveError = null;
+    }
+
+    #relock() {
+        for (const note of this.#listNotes()) if (note.isLocked) note.close('relocked');
+        this.#dependencies.journalLock.lockNow();
+    }
+
+    #addSession(text, persistence) {
+        const note = new OpenNote(text, this.#dependencies, (host) => persistence.attachHost(host));
+        this.#sessions.set(note.id, { note, persistence });
+        let hadFailed = Boolean(note.saveError);
         note.subscribe(() => {
-            if (note.isFinished && this.get(note.id) === note) this.#notes.delete(note.id);
-            if (note.saveError !== saveError) this.emit();
-            saveError = note.saveError;
+            if (note.isFinished && this.get(note.id) === note) this.#sessions.delete(note.id);
+            if (hadFailed || note.saveError) this.emit();
+            hadFailed = Boolean(note.saveError);
         });
         return note;
     }

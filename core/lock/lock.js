@@ -1,63 +1,82 @@
-// An open lock is `{ salt, bits, key, publicKeys, privateKeys }`. It lives in memory only.
-import { createDamagedNoteError, UserFacingError } from '../errors.js';
-import { deriveBits, importAesKey, openBox, sealBox, utf8 } from './cipher.js';
-import { createEnvelope, createHistoryPair, envelopeKey } from './history_keys.js';
+// A note's lock holds the key pairs that its versions are encrypted to. `publicKeys` are never secret. By `state`:
+//   unlocked    `privateKeys` is plaintext
+//   locked      `encryptedKeys` holds the private keys, under the password key of `salt`
+//   delegated   it was set without the password: `encryptedKeys` is an envelope to `parent`, a lock with the same salt
+import { decryptString, encryptString, isCiphertext } from './cipher.js';
+import { createKeyPair, decryptEnvelope, encryptEnvelope, isEnvelope } from './envelope.js';
 
-const ROUNDS = 200_000;
-const SALT_BYTES = 16;
-const SHORTEST_PASSWORD = 4;
+export const NO_KEY_PAIRS = { publicKeys: [], privateKeys: [] };
 
-export function checkNewPassword(password, confirmation) {
-    if ([...password.normalize('NFC')].length < SHORTEST_PASSWORD) {
-        throw new UserFacingError('short', `Password is too short: use at least ${SHORTEST_PASSWORD} characters`);
-    }
-    if (password.normalize('NFC') !== confirmation.normalize('NFC'))
-        throw new UserFacingError('mismatch', 'Passwords do not match');
+export const isLocked = (lock) => lock.state !== 'unlocked';
+
+const isStringArray = (value) => Array.isArray(value) && value.every((item) => typeof item === 'string');
+
+export function isValidLock(lock) {
+    if (!isStringArray(lock?.publicKeys)) return false;
+    if (lock.state === 'unlocked') return isStringArray(lock.privateKeys) && lock.salt === undefined;
+    if (typeof lock.salt !== 'string') return false;
+    if (lock.state === 'locked') return isCiphertext(lock.encryptedKeys);
+    return (
+        lock.state === 'delegated' &&
+        isEnvelope(lock.encryptedKeys) &&
+        lock.parent?.state === 'locked' &&
+        isValidLock(lock.parent)
+    );
 }
 
-export function passwordBits(crypto, password, salt) {
-    const algorithm = { name: 'PBKDF2', salt: crypto.fromBase64(salt), iterations: ROUNDS };
-    return deriveBits(crypto, utf8(password.normalize('NFC')), algorithm);
+/** Returns whether `lock` inherited the key pairs of `earlierLock`, and so opens what was encrypted to them. */
+export function inheritsKeyPairs(lock, earlierLock) {
+    return earlierLock.publicKeys.every((publicKey) => lock.publicKeys.includes(publicKey));
 }
 
-export async function withNewPair(crypto, { publicKeys = [], privateKeys = [] }) {
-    const { publicKey, privateKey } = await createHistoryPair(crypto);
-    return { publicKeys: [...publicKeys, publicKey], privateKeys: [...privateKeys, privateKey] };
+async function addKeyPair(crypto, { publicKeys, privateKeys }) {
+    const { publicKey, privateKey } = await createKeyPair(crypto);
+    return { publicKeys: [...publicKeys, publicKey], privateKeysJson: JSON.stringify([...privateKeys, privateKey]) };
 }
 
-/** A lock under a new password. It inherits `earlier` history keys, so that older versions still open. */
-export async function createLock(crypto, password, earlier) {
-    const salt = crypto.toBase64(crypto.randomBytes(SALT_BYTES));
-    const bits = await passwordBits(crypto, password, salt);
-    return { salt, bits, key: await importAesKey(crypto, bits), ...(await withNewPair(crypto, earlier)) };
+export const createUnlockedLock = ({ publicKeys, privateKeys }) => ({ state: 'unlocked', publicKeys, privateKeys });
+
+/** Returns a lock under `passwordKey` with a new key pair. It inherits `keyPairs`, so that older versions still open. */
+export async function createLock(crypto, passwordKey, keyPairs) {
+    const { publicKeys, privateKeysJson } = await addKeyPair(crypto, keyPairs);
+    const encryptedKeys = await encryptString(crypto, passwordKey.aesKey, privateKeysJson);
+    return { state: 'locked', salt: passwordKey.salt, publicKeys, encryptedKeys };
 }
 
-/** Opens stored keys with derived bits. Null means that the bits are wrong. */
-export async function openLock(crypto, { salt, publicKeys, sealedKeys }, bits) {
-    const key = await importAesKey(crypto, bits);
-    const opened = await openBox(crypto, key, sealedKeys);
-    // A duplicate carries its source's sealed keys only to tell a right password; it lists none as its own.
-    return opened && { salt, bits, key, publicKeys, privateKeys: JSON.parse(opened).slice(0, publicKeys.length) };
+/** As `createLock`, under the password of the locked `parent`, without knowing that password. */
+export async function createDelegatedLock(crypto, parent, keyPairs) {
+    const { publicKeys, privateKeysJson } = await addKeyPair(crypto, keyPairs);
+    const encryptedKeys = await encryptEnvelope(crypto, parent.publicKeys.at(-1), privateKeysJson);
+    return { state: 'delegated', salt: parent.salt, publicKeys, encryptedKeys, parent };
 }
 
-/** The stored fields of a locked text. */
-export async function sealBody(crypto, { salt, key, publicKeys, privateKeys }, text) {
-    const [body, sealedKeys] = await Promise.all([
-        sealBox(crypto, key, text),
-        sealBox(crypto, key, JSON.stringify(privateKeys)),
-    ]);
-    return { ...body, salt, publicKeys, sealedKeys };
+/** Returns a lock with the same password and no key pairs, so that removing one lock can't expose the other's history. */
+export function duplicateLock(lock) {
+    return isLocked(lock) ? { ...lock, publicKeys: [] } : createUnlockedLock(NO_KEY_PAIRS);
 }
 
-/** Locks a text without the password, by sealing it to the newest history key in `stored`. */
-export async function sealBodyUnattended(crypto, { salt, publicKeys, sealedKeys }, text) {
-    const { key, address } = await createEnvelope(crypto, publicKeys.at(-1));
-    return { ...(await sealBox(crypto, key, text)), address, salt, publicKeys, sealedKeys };
+async function decryptPrivateKeys(crypto, lock, passwordKey) {
+    if (lock.state === 'locked') return decryptString(crypto, passwordKey.aesKey, lock.encryptedKeys);
+    const parentPairs = await decryptKeyPairs(crypto, lock.parent, passwordKey);
+    return parentPairs && decryptEnvelope(crypto, parentPairs.privateKeys.at(-1), lock.encryptedKeys);
 }
 
-export async function openBody(crypto, lock, content) {
-    const key = content.address ? await envelopeKey(crypto, lock, content.address) : lock.key;
-    const text = await openBox(crypto, key, content);
-    if (text === null) throw createDamagedNoteError();
-    return text;
+/** Returns the lock's `{ publicKeys, privateKeys }`, or null if `passwordKey` is wrong. */
+export async function decryptKeyPairs(crypto, lock, passwordKey) {
+    if (!isLocked(lock)) return lock;
+    const { publicKeys } = lock;
+    const json = await decryptPrivateKeys(crypto, lock, passwordKey);
+    // A duplicate carries its source's encrypted keys only to verify the password. It lists none as its own.
+    return json && { publicKeys, privateKeys: JSON.parse(json).slice(0, publicKeys.length) };
+}
+
+/** Returns whether `lock` was made without its password, and needs `completeLock` at its first unlock. */
+export const isIncompleteLock = (lock) =>
+    lock.state === 'delegated' || (isLocked(lock) && lock.publicKeys.length === 0);
+
+/** Returns the ordinary lock that an incomplete `lock` stands for. */
+export async function completeLock(crypto, { parent, ...lock }, passwordKey, keyPairs) {
+    if (keyPairs.publicKeys.length === 0) return { ...lock, ...(await createLock(crypto, passwordKey, keyPairs)) };
+    const encryptedKeys = await encryptString(crypto, passwordKey.aesKey, JSON.stringify(keyPairs.privateKeys));
+    return { ...lock, state: 'locked', encryptedKeys };
 }

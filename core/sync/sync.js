@@ -1,53 +1,47 @@
+import { getUserMessage } from '../errors.js';
 import { Observable } from '../observable.js';
-import { Engine } from './engine.js';
-import { Membership } from './membership.js';
-import { encryptPayload, openPayload } from './payload.js';
 
-const WAIT_SECONDS = 25;
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 20_000;
-const STATUS_BY_CODE = { offline: 'offline', 'no-key': 'signed-out', 'no-notebook': 'signed-out' };
+const LONG_POLL_SECONDS = 25;
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 20_000;
+const MINUTE_MS = 60_000;
+const STATUS_BY_ERROR_CODE = { offline: 'offline', 'no-key': 'signed-out', 'no-notebook': 'signed-out' };
 
-/** Decides when the engine runs, and says how sync stands. Nothing is sent while it is off. */
+/** Decides when the engine runs, and reports the status. Nothing is sent while sync is off. */
 export class Sync extends Observable {
-    /** `{ pending, reason }` by id, for notes that the server won't take as they are. */
-    refused = new Map();
     /** `{ received }` or `{ sent, total }` while records are moving. */
     progress = null;
-    #services;
-    /** The current run: `{ controller, listening, engine, pushing, pushAgain, cancelWait }`. */
+    /** `{ status, code, message }` from a failure until the next successful pull, and otherwise null. */
+    failure = null;
+    #dependencies;
+    /** The current run: `{ controller, pollController, token, puller, pusher, hasPulled, pushCount, needsRepair }`. */
     #run = null;
-    #trouble = null;
-    #failures = 0;
+    #failureCount = 0;
     #rejectedToken = null;
     #cancelRetry = null;
     #isForeground = true;
-    #syncedAt = null;
 
-    constructor(services) {
+    /** `afterPull()` runs between taking in records and the push that follows. */
+    constructor({ engine, membership, notebook, clock, crypto, diagnostics, afterPull }) {
         super();
-        this.#services = services;
-        this.membership = new Membership(services);
-        this.state = this.membership.state;
-        services.notebook.subscribe(({ card }) => card.local.pending && this.#afterSave());
+        this.#dependencies = { engine, notebook, clock, crypto, diagnostics, afterPull };
+        this.membership = membership;
+        this.state = membership.state;
+        this.rejections = engine.rejections;
+        notebook.subscribe((event) => this.#handleNoteChange(event));
     }
 
-    /** 'off', 'syncing', 'synced', 'offline', 'unavailable' or 'signed-out'. */
+    /** 'off', 'syncing', 'synced', 'incomplete' (some notes can't be sent or read), 'offline', 'unavailable' or 'signed-out'. */
     get status() {
         if (!this.state.value.enabled) return 'off';
+        if (this.failure) return this.failure.status;
         const run = this.#run;
-        return (
-            this.#trouble ??
-            (run?.engine && !run.pushing && !this.progress && run.engine.waiting.size === 0 ? 'synced' : 'syncing')
-        );
-    }
-
-    get lastSyncAt() {
-        return this.#syncedAt ?? this.state.value.lastSyncAt;
+        if (!run?.hasPulled || run.pushCount > 0 || this.progress) return 'syncing';
+        return this.pendingCount > 0 || run.puller.skippedIds.size > 0 ? 'incomplete' : 'synced';
     }
 
     get pendingCount() {
-        return [...this.#services.notebook.summaries.values()].filter((card) => card.local.pending).length;
+        return this.#dependencies.notebook.pendingIds.size;
     }
 
     /** Starts a new cloud notebook, and returns its key. */
@@ -69,31 +63,33 @@ export class Sync extends Observable {
 
     setEnabled(enabled) {
         this.state.set({ enabled });
-        this.#trouble = null;
-        this.refresh();
+        this.failure = null;
+        return this.refresh();
     }
 
-    /** In the background a last save may still go out, but nothing waits on the server or tries again. */
+    /** In the background a last save may still go out, but nothing waits on the server or retries. */
     setForeground(isForeground) {
         if (isForeground === this.#isForeground) return;
         this.#isForeground = isForeground;
         this.#cancelRetry?.();
         if (isForeground) this.refresh();
-        else this.#run?.listening.abort();
+        else this.#run?.pollController.abort();
     }
 
-    /** Runs afresh, refused notes included. Resolves once the device has caught up, or failed to. */
+    /** Pulls and pushes now, rejected notes included. Resolves once the device has caught up, or failed to. */
     refresh() {
-        this.refused.clear();
-        this.#failures = 0;
-        return this.#restart();
+        this.rejections.clear();
+        this.#failureCount = 0;
+        const run = this.#run;
+        // A long upload is not thrown away.
+        const keepsConnection = this.state.value.enabled && run?.pusher?.isPushingLargeNotes;
+        return keepsConnection ? this.#guard(run, () => this.#catchUp(run)) : this.#restart();
     }
 
     stop() {
         this.#cancelRetry?.();
-        this.#run?.cancelWait?.();
         this.#run?.controller.abort();
-        this.#run?.listening.abort();
+        this.#run?.pollController.abort();
         this.#run = this.progress = null;
     }
 
@@ -101,122 +97,129 @@ export class Sync extends Observable {
         this.stop();
         try {
             const result = await change();
-            this.#trouble = this.#syncedAt = null;
+            this.failure = null;
             return result;
         } finally {
             this.refresh();
         }
     }
 
-    async #restart() {
-        this.stop();
-        if (!this.state.value.enabled) return this.emit();
-        const run = (this.#run = { controller: new AbortController(), listening: new AbortController() });
-        this.emit();
-        try {
-            const engine = await this.#connect(run);
-            await engine.pull();
-            if (run !== this.#run) return;
-            this.#trouble = null;
-            run.engine = engine;
-            await this.#push(run);
-            if (run === this.#run) this.state.set({ lastSyncAt: this.#syncedAt });
-            this.#listen(run).catch((error) => this.#fail(run, error));
-        } catch (error) {
-            await this.#fail(run, error);
+    #handleNoteChange({ summary, previous }) {
+        const needsRepair = this.#dependencies.engine.canRepair(summary);
+        if (!summary.isPending && !needsRepair) return;
+        if (this.#run) {
+            this.#run.needsRepair ||= needsRepair;
+            this.#requestPush(this.#run);
+        } else if (this.failure?.status === 'offline') {
+            this.#restart();
+        } else if (!previous?.isPending) {
+            this.emit();
         }
     }
 
-    async #connect(run) {
-        const { notebook, store, clock, crypto, cloud, busyFor, appVersion } = this.#services;
-        const { address, token, cipherKey } = await this.membership.admit(this.#rejectedToken);
-        const { state, refused } = this;
-        const { signal } = run.controller;
-        let seen = state.value.cursor;
-        for (const { local } of notebook.summaries.values()) seen = Math.max(seen, local.revision ?? 0);
-        const codec = {
-            encrypt: (id, noteJson) => encryptPayload(crypto, cipherKey, id, noteJson),
-            open: (record) => openPayload(crypto, cipherKey, record),
+    async #restart() {
+        this.stop();
+        if (!this.state.value.enabled) return this.emit();
+        const run = {
+            controller: new AbortController(),
+            pollController: new AbortController(),
+            pushCount: 0,
+            needsRepair: true,
         };
+        this.#run = run;
+        this.emit();
         const onProgress = (progress) => {
             if (run === this.#run) this.progress = progress;
             this.emit();
         };
-        run.token = token;
-        const remote = cloud.connect(address, token, { seen, signal });
-        return new Engine({
-            notebook,
-            store,
-            clock,
-            state,
-            remote,
-            codec,
-            busyFor,
-            refused,
-            signal,
-            appVersion,
-            onProgress,
+        await this.#guard(run, async () => {
+            const options = { rejectedToken: this.#rejectedToken, signal: run.controller.signal, onProgress };
+            Object.assign(run, await this.#dependencies.engine.connect(options));
+            await this.#catchUp(run);
         });
     }
 
-    async #listen(run) {
-        const { clock } = this.#services;
-        const { signal } = run.listening;
-        while (this.#isForeground && !signal.aborted) {
-            const askedAt = clock.elapsed();
-            const received = await run.engine.pull({ wait: WAIT_SECONDS, signal }).catch((error) => {
+    #guard(run, task) {
+        return task().catch((error) => this.#handleFailure(run, error));
+    }
+
+    async #catchUp(run) {
+        run.pollController.abort();
+        const { signal } = (run.pollController = new AbortController());
+        await this.#pull(run);
+        if (run !== this.#run) return;
+        if (!run.puller.storeError) this.failure = null;
+        run.hasPulled = true;
+        // Polling starts after the small notes are sent, or it would download each of them again.
+        await this.#push(run, () => void this.#guard(run, () => this.#poll(run, signal)));
+    }
+
+    async #pull(run, options) {
+        const receivedCount = await run.puller.pullChanges(options);
+        if (receivedCount > 0) await this.#dependencies.afterPull();
+        return receivedCount;
+    }
+
+    async #poll(run, signal) {
+        const { clock } = this.#dependencies;
+        while (run === this.#run && this.#isForeground && !signal.aborted) {
+            const startTime = clock.elapsed();
+            const receivedCount = await this.#pull(run, { wait: LONG_POLL_SECONDS, signal }).catch((error) => {
                 if (!signal.aborted) throw error;
             });
-            this.#pushSoon(run);
-            // Whatever stands in front of the server, an idle device never asks in a tight loop.
-            if (received === 0 && clock.elapsed() - askedAt < FIRST_RETRY_MS) {
-                await new Promise((resolve) => clock.after(FIRST_RETRY_MS, resolve));
+            this.#requestPush(run);
+            // Whatever proxy stands before the server, an idle device never polls in a tight loop.
+            if (receivedCount === 0 && clock.elapsed() - startTime < MIN_RETRY_DELAY_MS) {
+                await new Promise((resolve) => clock.after(MIN_RETRY_DELAY_MS, resolve));
             }
         }
     }
 
-    #afterSave() {
-        if (this.#run) this.#pushSoon(this.#run);
-        else if (this.#trouble === 'offline') this.#restart();
+    #requestPush(run) {
+        if (run === this.#run && run.hasPulled) this.#guard(run, () => this.#push(run));
     }
 
-    #pushSoon(run) {
-        run.pushAgain = true;
-        if (run === this.#run && run.engine && !run.pushing) this.#push(run).catch((error) => this.#fail(run, error));
-    }
-
-    async #push(run) {
-        const { clock, busyFor } = this.#services;
-        run.pushing = true;
-        this.emit();
-        do {
-            run.pushAgain = false;
-            await run.engine.push();
-        } while (run.pushAgain && run === this.#run);
-        run.pushing = false;
-        if (run !== this.#run) return;
-        run.cancelWait?.();
-        const waits = [...run.engine.waiting.keys()].map(busyFor);
-        if (waits.length > 0) run.cancelWait = clock.after(Math.min(...waits) + 1, () => this.#pushSoon(run));
+    /** Calls may overlap, and the last to finish completes the sync. */
+    async #push(run, afterSmallNotes) {
+        const { puller, pusher, needsRepair } = run;
+        run.needsRepair = false;
+        if (run.pushCount++ === 0) this.emit();
+        if (needsRepair) await this.#dependencies.engine.repairNotes(puller);
+        await Promise.all([pusher.pushChanges('small').then(afterSmallNotes), pusher.pushChanges('large')]);
+        if (--run.pushCount > 0 || run !== this.#run) return;
+        if (puller.storeError) throw puller.storeError;
         this.progress = null;
-        this.#failures = 0;
-        this.#syncedAt = clock.now();
+        this.#failureCount = 0;
+        this.#recordSyncTime();
         this.emit();
     }
 
-    async #fail(run, error) {
+    /** The time is shown to the minute, so it is stored once a minute, and never set back. */
+    #recordSyncTime() {
+        const now = this.#dependencies.clock.now();
+        if (Math.floor(now / MINUTE_MS) > Math.floor(this.state.value.lastSyncAt / MINUTE_MS))
+            this.state.set({ lastSyncAt: now });
+    }
+
+    async #handleFailure(run, error) {
         if (run !== this.#run) return;
+        const { clock, crypto, diagnostics } = this.#dependencies;
         this.stop();
-        const isFirstFailure = this.#failures++ === 0;
+        const isFirstFailure = this.#failureCount++ === 0;
         if (error.code === 'token') {
             this.#rejectedToken = run.token;
             if (isFirstFailure) return this.#restart();
         }
-        this.#trouble = STATUS_BY_CODE[error.code] ?? 'unavailable';
-        if (this.#isForeground && this.#trouble !== 'signed-out') {
-            const { clock, crypto } = this.#services;
+        const status = STATUS_BY_ERROR_CODE[error.code] ?? 'unavailable';
+        this.failure = {
+            status,
+            code: error.code,
+            message: getUserMessage(error, 'Something went wrong in Bareleaf.'),
+        };
+        diagnostics.recordError('sync', error);
+        if (this.#isForeground && status !== 'signed-out') {
             const jitter = 0.5 + crypto.randomBytes(1)[0] / 512;
-            const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (this.#failures - 1)) * jitter;
+            const delay = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** (this.#failureCount - 1)) * jitter;
             this.#cancelRetry = clock.after(delay, () => this.#restart());
         }
         this.emit();

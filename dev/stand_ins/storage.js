@@ -1,30 +1,42 @@
-import { createStore, delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
+import { clear, createStore, delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
 
-const LONGEST_VALUE_BYTES = 2_000_000;
-const store = createStore('bareleaf', 'values');
+// The limits of Android's SQLite.
+const MAX_VALUE_BYTES = 2_000_000;
+const MAX_KEYS_PER_CALL = 999;
+
+const store = createStore('bareleaf-records', 'records');
+const legacyStore = createStore('bareleaf', 'values');
 
 // A phone runs one copy of the app. Here the newest tab takes the notebook over, and older ones can no longer write.
 let isOwner = true;
 navigator.locks.request('bareleaf', { steal: true }, () => new Promise(() => {})).catch(() => (isOwner = false));
 
-const asOwner = (operation) => async (argument) => {
+const withChecks = (operation) => async (items) => {
     if (!isOwner) throw new Error('Bareleaf has been opened in another tab');
-    return operation(argument);
+    if (items?.length > MAX_KEYS_PER_CALL)
+        throw new Error(`${items.length} keys exceed the limit of ${MAX_KEYS_PER_CALL}`);
+    return operation(items);
 };
 
-const isTooLong = (value) => value.length * 3 > LONGEST_VALUE_BYTES && new Blob([value]).size > LONGEST_VALUE_BYTES;
+const isTooLong = (value) => value.length * 3 > MAX_VALUE_BYTES && new Blob([value]).size > MAX_VALUE_BYTES;
+
+const createReader = (source) => ({
+    keys: withChecks(() => keys(source)),
+    read: withChecks(async (names) => (await getMany(names, source)).map((value) => value ?? null)),
+});
 
 export const storage = {
-    keys: asOwner(() => keys(store)),
-    read: asOwner(async (names) => (await getMany(names, store)).map((value) => value ?? null)),
-    write: asOwner((pairs) =>
-        store('readwrite', (values) => {
-            if (pairs.some(([, value]) => isTooLong(value))) throw new Error('Android could not read this value back');
-            for (const [name, value] of pairs) values.put(value, name);
+    ...createReader(store),
+    write: withChecks((entries) =>
+        store('readwrite', (records) => {
+            if (entries.some(([, value]) => isTooLong(value)))
+                throw new Error('Android could not read this value back');
+            for (const [key, value] of entries) records.put(value, key);
             // Committing at once lets a save outlive a closing tab.
-            values.transaction.commit();
-            return promisifyRequest(values.transaction);
+            records.transaction.commit();
+            return promisifyRequest(records.transaction);
         }),
     ),
-    remove: asOwner((names) => delMany(names, store)),
+    remove: withChecks((names) => delMany(names, store)),
+    legacy: { ...createReader(legacyStore), clear: withChecks(() => clear(legacyStore)) },
 };

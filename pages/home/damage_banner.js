@@ -1,19 +1,57 @@
 import { useState } from 'react';
 import Banner from '../../components/banner.js';
-import { useServices } from '../../contexts/services_context.js';
+import { useNoteActions } from '../../components/use_note_actions.js';
+import { useObserved, useServices } from '../../contexts/services_context.js';
+import { getDisplayTitle, isListed } from '../../core/notes/note_summary.js';
 import { plural } from '../../core/text/plural.js';
 
+const MAX_NAMED_COUNT = 3;
+const USER_SETTING_KEYS = ['preferences', 'sync'];
+
+function describeDamage({ damagedIds, summaries }) {
+    const damaged = [...damagedIds].map((id) => summaries.get(id)).filter(isListed);
+    if (damaged.length === 0) return null;
+    const names = damaged.slice(0, MAX_NAMED_COUNT).map((summary) => `“${getDisplayTitle(summary)}”`);
+    const others = damaged.length > names.length ? ` and ${plural(damaged.length - names.length, 'more note')}` : '';
+    return `${names.join(', ')}${others} ${damaged.length === 1 ? 'is' : 'are'} damaged.`;
+}
+
+/** Reports damaged notes, lost settings, and a closed note whose text could not be stored. */
 export default function DamageBanner() {
-    const { store } = useServices();
-    const [count, setCount] = useState(() => store.damagedEntries);
-    if (count === 0) return null;
+    const { notebook, settings, sessions } = useServices();
+    const actions = useNoteActions();
+    const damageMessage = useObserved(notebook, describeDamage);
+    const unsavedNote = useObserved(sessions, () => sessions.findUnsavedNote());
+    const [dismissedMessage, setDismissedMessage] = useState(null);
+    const [hasLostSettings, setLostSettings] = useState(() =>
+        settings.damagedKeys.some((key) => USER_SETTING_KEYS.includes(key)),
+    );
+    const alertProps = { icon: 'alert-circle-outline', tone: 'danger' };
     return (
-        <Banner
-            icon="alert-circle-outline"
-            tone="danger"
-            message={`${plural(count, 'stored entry is', 'stored entries are')} damaged.`}
-            detail="Nothing was deleted, and every note that could be read is listed."
-            actions={[{ title: 'Dismiss', run: () => setCount(0) }]}
-        />
+        <>
+            {damageMessage && damageMessage !== dismissedMessage && (
+                <Banner
+                    {...alertProps}
+                    message={damageMessage}
+                    detail="Nothing was deleted. Open it to see what can be recovered."
+                    actions={[{ title: 'Dismiss', run: () => setDismissedMessage(damageMessage) }]}
+                />
+            )}
+            {hasLostSettings && (
+                <Banner
+                    {...alertProps}
+                    message="Some settings could not be read."
+                    detail="Your notes are not affected. Check Settings, and whether Cloud sync is still on."
+                    actions={[{ title: 'Dismiss', run: () => setLostSettings(false) }]}
+                />
+            )}
+            {unsavedNote && (
+                <Banner
+                    icon="note-alert-outline"
+                    message="Open the unsaved note"
+                    onPress={() => actions.open(unsavedNote)}
+                />
+            )}
+        </>
     );
 }

@@ -21,7 +21,7 @@ export default function BackupGroup() {
     return (
         <Group
             title="Backup"
-            footnote="Your notes are kept out of iCloud and Google backups, so export one now and then. Locked notes stay encrypted in it."
+            footnote="A backup is a copy to keep, and to read without Bareleaf. It can’t be imported: a new phone gets your notes through Cloud sync. Locked notes stay encrypted in it. Notes are kept out of iCloud and Google backups."
         >
             <ActionRow
                 icon="tray-arrow-up"
@@ -36,13 +36,7 @@ export default function BackupGroup() {
                 />
             )}
             <Announcement tone="ink" message={result && `The backup file holds ${plural(result.count, 'note')}.`} />
-            <Announcement
-                message={
-                    leftOut
-                        ? `These could not be read, and are not in it: ${leftOut}. Open each, then export again.`
-                        : failure?.message
-                }
-            />
+            <Announcement message={leftOut ? `These are damaged, and are not in it: ${leftOut}.` : failure?.message} />
         </Group>
     );
 }

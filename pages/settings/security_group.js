@@ -5,18 +5,18 @@ import { useSubmission } from '../../contexts/use_submission.js';
 import Group from './group.js';
 
 export default function SecurityGroup() {
-    const { locks } = useServices();
+    const { biometricKeys } = useServices();
     const { submit, failure } = useSubmission();
     const isOn = usePreference('biometricEnabled');
     return (
         <Group
             title="Security"
-            footnote="After you enter a note’s password once more, your face or fingerprint opens it on this device."
+            footnote="After you enter a note’s or the journal’s password once more, your face or fingerprint opens it on this device."
         >
             <SwitchRow
                 label="Biometric unlock"
                 value={isOn}
-                onChange={(enabled) => submit(() => locks.biometricKeys.setEnabled(enabled))}
+                onChange={(enabled) => submit(() => biometricKeys.setEnabled(enabled))}
             />
             <Announcement message={failure?.message} />
         </Group>

@@ -1,59 +1,68 @@
+import { useState } from 'react';
 import ActionRow from '../../components/action_row.js';
-import Announcement from '../../components/announcement.js';
 import ConfirmDialog from '../../components/confirm_dialog.js';
 import SwitchRow from '../../components/switch_row.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
-import { useObserved, useServices } from '../../contexts/services_context.js';
-import { useSubmission } from '../../contexts/use_submission.js';
+import { useObserved, usePreference, useServices } from '../../contexts/services_context.js';
+import { plural } from '../../core/text/plural.js';
 import Group from './group.js';
 import SyncKeySheet from './sync_key_sheet.js';
 import SyncSetupSheet from './sync_setup_sheet.js';
 import SyncStatus from './sync_status.js';
 
-const LEAVE = {
-    title: 'Leave this notebook?',
-    message:
-        'This device will stop syncing and forget its sync key. Your notes stay here, and the cloud copy stays for your other devices.',
-    verb: 'Leave',
-};
+const SYNC_FOOTNOTE =
+    'Cloud sync keeps your notes on all your devices, end-to-end encrypted and with no account. Nothing is sent while it is off.';
+const COMBINE_FOOTNOTE =
+    'When two devices change different parts of a note, Combine automatically keeps both changes without asking.';
 const ERASE = {
     title: 'Erase cloud copy?',
     message: 'The server’s copy will be erased, and every device will stop syncing. The notes on each device stay.',
     verb: 'Erase',
 };
 
+function createLeaveQuestion(pendingCount) {
+    const outcome =
+        'This device will stop syncing and forget its sync key. Your notes stay here, and the cloud copy stays for your other devices.';
+    const warning = `${plural(pendingCount, 'note has', 'notes have')} unsent changes, which your other devices won’t get.`;
+    return {
+        title: 'Leave this notebook?',
+        message: pendingCount > 0 ? `${warning} ${outcome}` : outcome,
+        verb: 'Leave',
+    };
+}
+
 export default function SyncGroup() {
-    const { sync } = useServices();
+    const { sync, preferences } = useServices();
     const { present, attempt, notify } = useOverlays();
-    const { submit, busy, failure } = useSubmission();
+    const [busy, setBusy] = useState(false);
+    const combineAutomatically = usePreference('combineAutomatically');
     const isOn = useObserved(sync.state, ({ value }) => value.enabled);
-    const hasJoined = useObserved(sync.state, ({ value }) => value.enabled || value.tokenHash !== '');
+    const hasJoined = useObserved(sync.state, () => sync.membership.hasJoined);
     const isSignedOut = useObserved(sync, ({ status }) => status === 'signed-out');
 
     async function setUp() {
         const key = await present(SyncSetupSheet, {
-            earlier: isSignedOut ? null : await sync.membership.credentials(),
+            earlier: isSignedOut ? null : await sync.membership.readCredentials(),
         });
-        if (key) await present(SyncKeySheet, { syncKey: key });
+        if (key) await present(SyncKeySheet, { syncKey: key, address: sync.state.value.address });
     }
 
     async function showKey() {
-        const credentials = await sync.membership.credentials();
-        await (credentials ? present(SyncKeySheet, { syncKey: credentials.key }) : setUp());
+        const credentials = await sync.membership.readCredentials();
+        await (credentials
+            ? present(SyncKeySheet, { syncKey: credentials.key, address: credentials.address })
+            : setUp());
     }
 
-    const confirmThen = (question, task, outcome) => async () => {
-        if (await present(ConfirmDialog, question)) await submit(() => task().then(() => notify(outcome)));
-    };
+    async function runIfConfirmed(question, task, successMessage) {
+        if (!(await present(ConfirmDialog, question))) return;
+        setBusy(true);
+        await attempt(() => task().then(() => notify(successMessage)));
+        setBusy(false);
+    }
 
     return (
-        <Group
-            title="Sync"
-            footnote={
-                !hasJoined &&
-                'Keeps your notes on all your devices, end-to-end encrypted and with no account. Nothing is sent while it is off.'
-            }
-        >
+        <Group title="Sync" footnote={hasJoined ? COMBINE_FOOTNOTE : SYNC_FOOTNOTE}>
             <SwitchRow
                 label="Cloud sync"
                 value={isOn}
@@ -75,7 +84,13 @@ export default function SyncGroup() {
                         icon="exit-to-app"
                         title="Leave this notebook"
                         disabled={busy}
-                        onPress={confirmThen(LEAVE, () => sync.leave(), 'This device no longer syncs')}
+                        onPress={() =>
+                            runIfConfirmed(
+                                createLeaveQuestion(sync.pendingCount),
+                                () => sync.leave(),
+                                'This device no longer syncs',
+                            )
+                        }
                     />
                     {!isSignedOut && (
                         <ActionRow
@@ -83,12 +98,16 @@ export default function SyncGroup() {
                             title="Erase cloud copy"
                             tone="danger"
                             disabled={busy}
-                            onPress={confirmThen(ERASE, () => sync.erase(), 'Cloud copy erased')}
+                            onPress={() => runIfConfirmed(ERASE, () => sync.erase(), 'Cloud copy erased')}
                         />
                     )}
                 </>
             )}
-            <Announcement message={failure?.message} />
+            <SwitchRow
+                label="Combine automatically"
+                value={combineAutomatically}
+                onChange={(value) => preferences.set({ combineAutomatically: value })}
+            />
         </Group>
     );
 }

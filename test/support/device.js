@@ -1,4 +1,7 @@
 import { randomFillSync, randomUUID, webcrypto } from 'node:crypto';
+import { createKeyring } from '../../core/lock/keyring.js';
+import { decryptKeyPairs, isLocked } from '../../core/lock/lock.js';
+import { derivePasswordKey } from '../../core/lock/password_key.js';
 import { startServices } from '../../core/services.js';
 import { FakeClock } from './fake_clock.js';
 import { MemoryStorage } from './memory_storage.js';
@@ -9,6 +12,7 @@ export const nodeCrypto = {
     randomId: randomUUID,
     toBase64: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64'),
     fromBase64: (text) => Buffer.from(text, 'base64'),
+    decodeUtf8: (buffer) => Buffer.from(buffer).toString(),
 };
 
 export function memorySecrets(entries) {
@@ -46,7 +50,7 @@ function memoryFiles() {
 }
 
 /** The whole core on adapters in memory, with a few shorthands so that a test reads as a story. */
-export async function startDevice({ cloud, start = startServices, ...given } = {}) {
+export async function startDevice({ cloud, ...given } = {}) {
     const adapters = {
         storage: new MemoryStorage(),
         secrets: memorySecrets(),
@@ -59,11 +63,25 @@ export async function startDevice({ cloud, start = startServices, ...given } = {
         appVersion: '1',
         ...given,
     };
-    const services = await start(adapters, cloud);
-    const { sessions, store, locks, versions, sync, notebook } = services;
-    const lockOf = (id, password) => (password ? locks.unlock(id, password) : null);
+    const services = await startServices(adapters, cloud);
+    const { sessions, store, locks, versions, sync, notebook, maintenance } = services;
+    await maintenance.launchTasks;
 
-    async function finish(note, text) {
+    /** `passwords` is a note's password, or an array of it and any that its text or versions may still be under. */
+    async function unlock(id, passwords) {
+        const [password, ...otherPasswords] = [passwords].flat();
+        const requestKey = (lock) => otherPasswords.length > 0 && locks.verifyPassword([lock], otherPasswords.shift());
+        return { requestKey, passwordKey: password ? await locks.unlock(id, password, { requestKey }) : null };
+    }
+
+    const open = async (id, passwords) => sessions.open(id, (await unlock(id, passwords)).passwordKey);
+
+    function restart(changes) {
+        sync.stop();
+        return startDevice({ ...adapters, cloud, storage: adapters.storage.afterCrash(), ...changes });
+    }
+
+    async function typeAndClose(note, text) {
         note.type(text, text.length);
         await note.close();
         await store.flush();
@@ -72,25 +90,51 @@ export async function startDevice({ cloud, start = startServices, ...given } = {
 
     return {
         ...services,
-        card: (id) => notebook.summaries.get(id),
-        create: (text, flags) => finish(sessions.start({ kind: 'draft', ...flags }), text),
-        open: async (id, password) => sessions.open(id, await lockOf(id, password)),
-        edit: async (id, text, password) => finish(await sessions.open(id, await lockOf(id, password)), text),
-        text: async (id, password) => (await sessions.read(id, await lockOf(id, password))).text,
+        getSummary: (id) => notebook.summaries.get(id),
+        listTitles: () => notebook.listSummaries().map(({ title }) => title),
+        create: (text, flags) => typeAndClose(sessions.start({ kind: 'draft', ...flags }), text),
+        open,
+        edit: async (id, text, passwords) => typeAndClose(await open(id, passwords), text),
+        text: async (id, passwords) => (await sessions.read(id, (await unlock(id, passwords)).passwordKey)).text,
         lock: (id, password, options) => locks.setPassword(id, { password, ...options }),
         /** The texts of a note's versions, newest first. One under another password is null. */
-        async history(id, password) {
-            const lock = await lockOf(id, password);
-            const listed = (await versions.list(id, lock)).versions;
-            return Promise.all(listed.map(({ n, keys }) => (keys ? null : versions.read(id, n, lock))));
+        async history(id, passwords) {
+            const { passwordKey, requestKey } = await unlock(id, passwords);
+            const options = { keyring: createKeyring(passwordKey), requestKey };
+            const ignoreMissingKey = (error) => (error.code === 'missing-key' ? null : Promise.reject(error));
+            const texts = [];
+            for (const { number } of await versions.listVersions(id))
+                texts.push(await versions.readText(id, number, options).catch(ignoreMissingKey));
+            return texts;
         },
         /** Stops dead, and launches again on what was stored. */
-        restart(changes) {
-            sync.stop();
-            return startDevice({ ...adapters, cloud, start, storage: adapters.storage.afterCrash(), ...changes });
+        restart,
+        /** As `restart`, but with sync switched off before it can reach `cloud`. */
+        async restartOffline(changes) {
+            cloud.failWith = 'offline';
+            const relaunched = await restart(changes);
+            await relaunched.sync.refresh();
+            relaunched.sync.setEnabled(false);
+            cloud.failWith = null;
+            return relaunched;
         },
     };
 }
+
+/** Returns the one of `passwords` that opens `lock`, or undefined if it is unlocked. No failure is counted. */
+export async function findPassword({ crypto }, lock, passwords) {
+    if (!isLocked(lock)) return undefined;
+    for (const password of passwords) {
+        if (await decryptKeyPairs(crypto, lock, await derivePasswordKey(crypto, password, lock.salt))) return password;
+    }
+    throw new Error(`None of the passwords ${passwords} opens the lock`);
+}
+
+/** Returns a `requestKey(lock)` that answers as a writer who knows all of `passwords`. */
+export const createKeyRequester = (device, passwords) => async (lock) => {
+    const password = await findPassword(device, lock, passwords);
+    return password && derivePasswordKey(device.crypto, password, lock.salt);
+};
 
 /** The same primitives with one PBKDF2 round, for tests that set passwords by the thousand. */
 export const quickCrypto = {

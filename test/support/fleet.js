@@ -1,3 +1,4 @@
+import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { quickCrypto, startDevice } from './device.js';
 import { MemoryCloud } from './memory_cloud.js';
@@ -32,4 +33,26 @@ export async function startFleet(context, { cloud = new MemoryCloud(), address }
         return device;
     }
     return { cloud, phone: await join(), tablet: await join(), join, key };
+}
+
+/** A fleet whose two devices share one note, `id`. */
+export async function startFleetWithNote(context, text, { password, flags } = {}) {
+    const fleet = await startFleet(context);
+    const id = await fleet.phone.create(text, flags);
+    if (password) await fleet.phone.lock(id, password);
+    await syncOnce(fleet.phone, fleet.tablet);
+    return { ...fleet, id };
+}
+
+/** Defines a test twice. Its `syncBoth(fleet)` lets the phone reach the server first in one, and the tablet in the other. */
+export function testInBothOrders(name, runTest) {
+    test(`${name}, phone first`, (context) => runTest(context, ({ phone, tablet }) => syncOnce(phone, tablet, phone)));
+    test(`${name}, tablet first`, (context) =>
+        runTest(context, ({ phone, tablet }) => syncOnce(tablet, phone, tablet)));
+}
+
+/** Turns sync on, and leaves it on. */
+export async function goOnline({ sync }) {
+    sync.setEnabled(true);
+    await until(() => sync.status === 'synced');
 }

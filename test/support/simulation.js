@@ -1,153 +1,284 @@
 import assert from 'node:assert/strict';
-import { readChecklist, tick } from '../../core/kinds/checklist.js';
 import { UserFacingError } from '../../core/errors.js';
-import { quickCrypto, startDevice } from './device.js';
+import { createKeyring } from '../../core/lock/keyring.js';
+import { ignoreWriteFailure } from './crashes.js';
+import { createKeyRequester, findPassword, quickCrypto, startDevice } from './device.js';
 import { ADDRESS, syncOnce } from './fleet.js';
 import { MemoryCloud } from './memory_cloud.js';
+import { READ_FAULTS } from './memory_storage.js';
 import { seeded } from './random.js';
 
 const PASSWORDS = ['moss', 'fern'];
-const STEPS = 40;
+const STEP_COUNT = 40;
+const LONG_RUN_LAUNCH_COUNT = 34;
+const MAX_SETTLING_ROUNDS = 8;
 
-/** Opens stored keys with whichever password fits. */
-async function openWithEither({ locks }, keys) {
-    const password = await locks.tryPassword(keys, PASSWORDS[0]).then(
-        () => PASSWORDS[0],
-        () => PASSWORDS[1],
-    );
-    return { password, lock: await locks.tryPassword(keys, password) };
+async function getCredentials(device, id) {
+    const { lock } = await device.notebook.readNote(id);
+    return { password: await findPassword(device, lock, PASSWORDS), requestKey: createKeyRequester(device, PASSWORDS) };
 }
 
-async function passwordFor(device, id) {
-    const { content } = await device.notebook.read(id);
-    return content.salt ? (await openWithEither(device, content)).password : undefined;
+async function openNote(device, id) {
+    const { password, requestKey } = await getCredentials(device, id);
+    return device.sessions.open(id, password && (await device.locks.unlock(id, password, { requestKey })));
 }
 
-/** A live note's text and all its versions, without changing anything. */
-async function allTexts(device, id) {
-    const { content } = await device.notebook.read(id);
-    const lockFor = async (keys) => (keys.salt ? (await openWithEither(device, keys)).lock : null);
-    const lock = await lockFor(content);
-    const texts = [(await device.sessions.read(id, lock)).text];
-    for (const { n, keys } of (await device.versions.list(id, lock)).versions) {
-        texts.push(await device.versions.read(id, n, keys ? await lockFor(keys) : lock));
-    }
-    return texts;
+/** Returns a note's `text`, which is null if it is deleted, and its `versionTexts`. It changes nothing. */
+async function readAllTexts(device, id) {
+    const requestKey = createKeyRequester(device, PASSWORDS);
+    const { lock, content } = await device.notebook.readNote(id);
+    const keyring = [
+        ...createKeyring(await requestKey(lock)),
+        ...createKeyring(content.lock && (await requestKey(content.lock))),
+    ];
+    const { isDeleted } = device.getSummary(id);
+    const text = isDeleted
+        ? null
+        : await device.notebook.inspect(id, (transaction) => transaction.readText(), { keyring });
+    const versionTexts = [];
+    for (const { number } of await device.versions.listVersions(id))
+        versionTexts.push(await device.versions.readText(id, number, { keyring, requestKey }));
+    return { text, versionTexts };
 }
 
-/**
- * Three devices live through one seed's edits and mishaps. It throws unless they converge, with every saved text that
- * nobody knowingly replaced still a note or a version. `start` is the core to run.
- */
-export async function simulate(seed, start) {
-    const random = seeded(seed);
-    const cloud = new MemoryCloud();
-    const devices = await Promise.all([0, 1, 2].map(() => startDevice({ cloud, crypto: quickCrypto, start })));
-    const key = await devices[0].sync.membership.start(ADDRESS);
-    for (const { sync, preferences } of devices) {
-        await sync.membership.join(ADDRESS, key);
-        sync.setEnabled(false);
-        preferences.set({ versionsKept: 100 });
-    }
-    const saved = new Set();
-    const replaced = new Set();
-    let backup = cloud.backUp();
-    let count = 0;
+/** Three devices and a server, with a record of what the writer did. Every saved text is unique. */
+class Simulation {
+    cloud = new MemoryCloud();
+    devices = [];
+    savedTexts = new Set();
+    /** Texts that the writer saw and then edited. */
+    replacedTexts = new Set();
+    restoredTexts = new Set();
+    /** The ids of notes that the writer deleted, or erased, on a device that was in the notebook. */
+    deletedIds = new Set();
+    erasedIds = new Set();
+    #idsByText = new Map();
+    #wordCount = 0;
+    #random;
+    #syncKey;
+    #serverDump;
 
-    async function create(device) {
-        const text = `- [ ] word-${++count}`;
-        await device.create(text, { kind: 'list' });
-        if (await device.store.flush()) saved.add(text);
+    constructor(seed) {
+        this.#random = seeded(seed);
     }
 
-    const editing = (changeOf) => async (device, id) => {
-        const note = await device.open(id, await passwordFor(device, id));
+    async start() {
+        for (let count = 0; count < 3; count++) {
+            const device = await startDevice({ cloud: this.cloud, crypto: quickCrypto });
+            this.#syncKey = await device.membership[this.#syncKey ? 'join' : 'start'](ADDRESS, this.#syncKey);
+            device.preferences.set({ versionsKept: 100, combineAutomatically: this.#random.chance(0.5) });
+            this.devices.push(device);
+        }
+        await this.#createNote({ device: this.devices[0] });
+        this.#serverDump = this.cloud.backUp();
+        await syncOnce(...this.devices);
+    }
+
+    async runStep(stepIndex) {
+        const random = this.#random;
+        const index = random.below(this.devices.length);
+        const device = this.devices[index];
+        const liveNotes = [...device.notebook.listSummaries()].sort((a, b) => a.createdAt - b.createdAt);
+        // No two notes are made at one moment, so that the choice of note follows from the seed.
+        device.clock.date += 1000 - (device.clock.date % 1000) + stepIndex + 1;
+        if (liveNotes.length === 0) return this.#createNote({ device });
+        const context = { device, index, id: random.pick(liveNotes).id };
+        if (random.chance(0.01)) return this.#editInManyLaunches(context);
+        if (random.chance(0.05)) return this.#damageRecord(context);
+
+        const doesCrash = random.chance(0.1);
+        if (doesCrash) device.storage.stepsLeft = random.below(6);
+        await this.#pickAction().call(this, context).catch(ignoreWriteFailure);
+        await device.store.flush();
+        if (doesCrash) this.devices[index] = await device.restartOffline();
+    }
+
+    /** Syncs until no device has anything to send. */
+    async settle() {
+        for (const { membership } of this.devices)
+            if (!membership.hasJoined || !(await membership.readCredentials()))
+                await membership.join(ADDRESS, this.#syncKey);
+        for (let round = 0; round === 0 || this.cloud.requests.includes('push'); round++) {
+            assert.ok(round < MAX_SETTLING_ROUNDS, 'the devices keep pushing');
+            this.cloud.requests = [];
+            await syncOnce(...this.devices);
+        }
+    }
+
+    listExpectedTexts() {
+        return [...this.savedTexts].filter(
+            (text) => !this.replacedTexts.has(text) && !this.erasedIds.has(this.#idsByText.get(text)),
+        );
+    }
+
+    #pickAction() {
+        const weightedActions = [
+            [6, this.#editNote],
+            [7, this.#sync],
+            [3, this.#syncWithFault],
+            [1, this.#editAcrossSync],
+            [1, this.#createNote],
+            [1, ({ device, id }) => device.notebook.setFlags(id, { pinned: this.#random.chance(0.5) })],
+            [2, this.#changeLock],
+            [1, this.#markDeleted],
+            [1, this.#restoreOrErase],
+            [1, this.#leaveOrJoin],
+            [1, async ({ device }) => (device.clock.date -= this.#random.below(400) * 86_400_000)],
+            [
+                1,
+                async () =>
+                    this.#random.chance(0.5)
+                        ? (this.#serverDump = this.cloud.backUp())
+                        : this.cloud.restore(this.#serverDump),
+            ],
+        ];
+        return this.#random.pick(weightedActions.flatMap(([weight, action]) => Array(weight).fill(action)));
+    }
+
+    /** Adds an item at a random line of the open `note`, perhaps ticks another, and closes the note. */
+    async #typeAndClose(note) {
         const before = note.text;
-        note.edit(changeOf(before));
-        const after = note.text;
-        await note.close();
-        replaced.add(before);
-        if (await device.store.flush()) saved.add(after);
-    };
-    const edit = editing(({ length }) => ({ from: length, to: length, insert: `\n- [ ] word-${++count}` }));
+        const lines = before === '' ? [] : before.split('\n');
+        lines.splice(1 + this.#random.below(lines.length + 1), 0, `- [ ] word-${++this.#wordCount}.`);
+        const after = this.#random.chance(0.2) ? lines.join('\n').replace('[ ]', '[x]') : lines.join('\n');
+        note.replaceText(after);
+        if (!(await note.close())) return;
+        this.replacedTexts.add(before);
+        this.savedTexts.add(after);
+        this.#idsByText.set(after, note.id);
+    }
 
-    async function syncBadly(device, id) {
-        const mishap = random.pick(['lost', 'repeated', 'unacknowledged', 'overtaken']);
-        const struck = random.pick(['pull', 'push', 'push']);
-        let overtaking;
-        cloud.around = async (send, kind) => {
-            if (kind !== struck) return send();
-            if (mishap === 'overtaken') await (overtaking ??= device.card(id).deleted || edit(device, id));
-            if (mishap === 'repeated' || mishap === 'unacknowledged') await send();
-            if (mishap === 'lost' || mishap === 'unacknowledged') throw new UserFacingError('offline', 'Lost');
+    #createNote({ device }) {
+        return this.#typeAndClose(device.sessions.start({ kind: 'list' }));
+    }
+
+    async #editNote({ device, id }) {
+        await this.#typeAndClose(await openNote(device, id));
+    }
+
+    /** The writer opens a note, and another device's change arrives before what they type is saved. */
+    async #editAcrossSync({ device, id }) {
+        const note = await openNote(device, id);
+        note.replaceText(`${note.text}?`);
+        note.undo();
+        await this.#sync({ device });
+        await this.#typeAndClose(note);
+    }
+
+    async #editInManyLaunches({ index, id }) {
+        for (let count = 0; count < LONG_RUN_LAUNCH_COUNT; count++) {
+            this.devices[index] = await this.devices[index].restartOffline();
+            await this.#editNote({ device: this.devices[index], id });
+        }
+    }
+
+    async #sync({ device }) {
+        if (device.membership.hasJoined) await syncOnce(device);
+    }
+
+    async #syncWithFault({ device, id }) {
+        const fault = this.#random.pick(['lost', 'repeated', 'unacknowledged', 'overtaken']);
+        const faultyKind = this.#random.pick(['pull', 'push', 'push']);
+        let concurrentEdit;
+        this.cloud.around = async (send, kind) => {
+            if (kind !== faultyKind) return send();
+            if (fault === 'overtaken')
+                await (concurrentEdit ??= device.getSummary(id).isDeleted || this.#editNote({ device, id }));
+            if (fault === 'repeated' || fault === 'unacknowledged') await send();
+            if (fault === 'lost' || fault === 'unacknowledged')
+                throw new UserFacingError('offline', 'The request was lost');
             return send();
         };
+        await this.#sync({ device });
+        this.cloud.around = (send) => send();
+    }
+
+    async #changeLock({ device, id }) {
+        const { password, requestKey } = await getCredentials(device, id);
+        if (password && this.#random.chance(0.5)) await device.locks.removeLock(id, password, { requestKey });
+        else await device.lock(id, this.#random.pick(PASSWORDS), { currentPassword: password, requestKey });
+    }
+
+    async #markDeleted({ device, id }) {
+        if (device.membership.hasJoined) this.deletedIds.add(id);
+        await device.deletedNotes.markDeleted(id);
+    }
+
+    async #restoreOrErase({ device }) {
+        const [summary] = device.deletedNotes.listSummaries().sort((a, b) => a.createdAt - b.createdAt);
+        if (!summary) return;
+        if (this.#random.chance(0.3)) {
+            this.erasedIds.add(summary.id);
+            return device.deletedNotes.eraseDeletedNote(summary.id);
+        }
+        await device.deletedNotes.restoreNote(summary.id);
+        this.restoredTexts.add((await readAllTexts(device, summary.id)).text);
+    }
+
+    async #leaveOrJoin({ device }) {
+        if (device.membership.hasJoined && this.#random.chance(0.5)) return device.membership.leave();
+        await device.membership.join(ADDRESS, this.#syncKey);
         await syncOnce(device);
-        cloud.around = (send) => send();
     }
 
-    const ACTIONS = [
-        ...Array(5).fill(edit),
-        ...Array(6).fill((device) => syncOnce(device)),
-        ...Array(3).fill(syncBadly),
-        create,
-        editing((text) => tick(text, random.below(readChecklist(text).length))),
-        (device, id) => device.notebook.setFlags(id, { pinned: random.chance(0.5) }),
-        async (device, id) =>
-            device.lock(id, random.pick(PASSWORDS), { currentPassword: await passwordFor(device, id) }),
-        async (device, id) => device.card(id).salt && device.locks.remove(id, await passwordFor(device, id)),
-        async (device, id) => {
-            for (const text of await allTexts(device, id)) replaced.add(text);
-            await device.notebook.remove(id);
-        },
-        (device) => (device.clock.date += (random.below(800) - 400) * 86_400_000),
-        () => (random.chance(0.5) ? (backup = cloud.backUp()) : cloud.restore(backup)),
-    ];
-
-    await create(devices[0]);
-    await syncOnce(...devices);
-    for (let step = 0; step < STEPS; step++) {
-        const index = random.below(devices.length);
-        const device = devices[index];
-        const live = device.notebook.listSummaries().toSorted((a, b) => a.createdAt - b.createdAt);
-        const crashes = random.chance(0.1);
-        // No two notes are made at one moment, so that the choice of note follows from the seed.
-        device.clock.date += 1000 - (device.clock.date % 1000) + step + 1;
-        if (crashes) device.storage.stepsLeft = random.below(6);
-        await (live.length > 0 ? random.pick(ACTIONS)(device, random.pick(live).id) : create(device));
-        await device.store.flush();
-        if (!crashes) continue;
-        cloud.failWith = 'offline';
-        (devices[index] = await device.restart()).sync.setEnabled(false);
-        cloud.failWith = null;
+    /** A note's own record is damaged only while the server has its text. Any other record is damaged at any time. */
+    async #damageRecord({ device, index, id }) {
+        const type = this.#random.pick(['note', 'summary', 'base', 'history']);
+        if (type === 'note') await this.#sync({ device });
+        const storage = device.storage.clone();
+        if (!storage.values.has(`${type}:${id}`) || (type === 'note' && !device.membership.hasJoined)) return;
+        READ_FAULTS[this.#random.pick(['missing', 'corrupt'])](storage, `${type}:${id}`);
+        const relaunched = (this.devices[index] = await device.restartOffline({ storage }));
+        if (type !== 'note') return;
+        await assert.rejects(relaunched.notebook.readNote(id), { code: 'damaged' });
+        await this.#sync({ device: relaunched });
     }
+}
 
-    for (let round = 0; round < 4; round++) await syncOnce(...devices);
-    const notesOn = async ({ notebook }) =>
-        JSON.parse(
-            JSON.stringify(await Promise.all([...notebook.summaries.keys()].sort().map((id) => notebook.read(id)))),
+async function checkOutcome(simulation) {
+    const readNotes = async ({ notebook }) =>
+        JSON.parse(JSON.stringify(await Promise.all(notebook.listSummaries().map(({ id }) => notebook.readNote(id)))));
+    const survivingTexts = new Set();
+    for (const device of simulation.devices) {
+        assert.equal(device.sync.pendingCount, 0, 'notes are still pending');
+        assert.deepEqual(await readNotes(device), await readNotes(simulation.devices[0]), 'the devices differ');
+        assert.deepEqual(
+            device.diagnostics.entries.filter(({ name }) => name === 'TypeError'),
+            [],
+            'a programming error was logged',
         );
-    const surviving = new Set();
-    for (const device of devices) {
-        assert.equal(device.sync.pendingCount, 0, `seed ${seed}: notes are still pending`);
-        assert.deepEqual(await notesOn(device), await notesOn(devices[0]), `seed ${seed}: the devices differ`);
-        await device.versions.sweepAll();
-        await device.store.flush();
-        for (const { id, salt } of device.notebook.listSummaries()) {
-            const stored = JSON.stringify([...device.storage.values]);
-            const texts = await allTexts(device, id);
-            if (salt)
-                assert.doesNotMatch(
-                    stored,
-                    new RegExp(`${/word-\d+/.exec(texts[0])}\\b`),
-                    `seed ${seed}: a locked word is readable`,
-                );
-            for (const text of texts) surviving.add(text);
+        for (const { id, isLocked, isDeleted, sync } of device.notebook.summaries.values()) {
+            const { text, versionTexts } = await readAllTexts(device, id);
+            const isOutdated = simulation.replacedTexts.has(text) && !simulation.restoredTexts.has(text);
+            assert.ok(!isOutdated, `a note holds a text that the writer had replaced: ${text}`);
+            assert.ok(
+                !isDeleted || sync.status === 'local-only' || simulation.deletedIds.has(id),
+                'a note was deleted by nobody',
+            );
+            const [firstWord] = /word-\d+\./.exec([text, ...versionTexts].join()) ?? [];
+            assert.ok(!isLocked || !firstWord || !device.storage.holds(firstWord), 'a locked word is readable');
+            for (const survivingText of [text, ...versionTexts]) survivingTexts.add(survivingText);
         }
     }
     assert.deepEqual(
-        [...saved].filter((text) => !replaced.has(text) && !surviving.has(text)),
+        simulation.listExpectedTexts().filter((text) => !survivingTexts.has(text)),
         [],
-        `seed ${seed}: text was lost`,
+        'text was lost',
     );
+}
+
+/**
+ * Runs one seed's edits and faults on three devices. It throws unless they converge, each note holds a text that
+ * nobody had replaced, and every such text is still a note or a version.
+ */
+export async function simulate(seed) {
+    try {
+        const simulation = new Simulation(seed);
+        await simulation.start();
+        for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) await simulation.runStep(stepIndex);
+        await simulation.settle();
+        await checkOutcome(simulation);
+    } catch (cause) {
+        throw new Error(`seed ${seed}: ${cause.message}`, { cause });
+    }
 }

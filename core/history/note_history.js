@@ -1,0 +1,158 @@
+import { UserFacingError } from '../errors.js';
+import { inheritsKeyPairs, isLocked } from '../lock/lock.js';
+import { decryptText, getByteLength, ignoreUnreadableText, isSameStoredText, moveText } from '../lock/stored_text.js';
+import { getHistoryKey, getVersionKey } from '../storage/keys.js';
+import { createIndexEntry, isValidVersion } from './history_index.js';
+import { isVersionAllowed, selectPrunedEntries } from './version_policy.js';
+
+const MAX_ENCRYPTED_BYTES_PER_TRANSACTION = 1_000_000;
+
+export const createDamagedVersionError = () =>
+    new UserFacingError('damaged', 'This version is damaged and can’t be opened.');
+
+/** One note's versions inside a transaction. Nothing is stored until the transaction commits `listChangedRecords()`. */
+export class NoteHistory {
+    #dependencies;
+    #id;
+    #storedIndex;
+    /** Versions by number that this transaction has written, or erased as null. */
+    #changedVersions = new Map();
+
+    /** `keyring` holds the password keys that the transaction may use. */
+    constructor({ store, crypto, clock, preferences, keyring }, id, index) {
+        this.#dependencies = { store, crypto, clock, preferences, keyring };
+        this.#id = id;
+        this.index = this.#storedIndex = index;
+    }
+
+    /** The index entries, oldest first. */
+    get entries() {
+        return this.index.entries;
+    }
+
+    /** The lock that the versions are stored under. It is a copy of the note's, so that they open without the note. */
+    get lock() {
+        return this.index.lock;
+    }
+
+    listHeldEntries(reason) {
+        return this.entries.filter((entry) => entry.isHeld && entry.reason === reason);
+    }
+
+    async readVersion(number) {
+        const version = this.#changedVersions.has(number)
+            ? this.#changedVersions.get(number)
+            : (await this.#dependencies.store.read(getVersionKey(this.#id, number), isValidVersion)).value;
+        if (!version) throw createDamagedVersionError();
+        return version;
+    }
+
+    /** Decrypts one of a version's texts. */
+    decryptText(storedText) {
+        const { crypto, keyring } = this.#dependencies;
+        return decryptText(crypto, storedText, this.lock, keyring);
+    }
+
+    /**
+     * Adds `fields`, a version without `savedAt` and `size`, whose texts are stored under `fromLock`.
+     * Unless `isHeld`, an empty text or a repeat of the newest version is skipped. Returns its number, if it was added.
+     */
+    async addVersion(fields, { fromLock = this.lock, isHeld = false } = {}) {
+        const { clock, preferences } = this.#dependencies;
+        const savedAt = clock.now();
+        if (!isVersionAllowed(this.entries, { reason: fields.reason, savedAt })) return undefined;
+        const version = { ...fields, savedAt, size: getByteLength(fields.text) };
+        if (!isHeld && (version.size === 0 || (await this.#repeatsNewestVersion(version)))) return undefined;
+
+        const number = this.index.nextNumber;
+        const storedVersion = await this.#moveVersion(version, fromLock);
+        this.#changedVersions.set(number, storedVersion);
+        const entries = [...this.entries, createIndexEntry(number, storedVersion, isHeld)];
+        this.index = { ...this.index, nextNumber: number + 1, entries };
+        this.removeEntries(selectPrunedEntries(entries, preferences.value.versionsKept));
+        return number;
+    }
+
+    removeEntries(entries) {
+        if (entries.length === 0) return;
+        for (const { number } of entries) this.#changedVersions.set(number, null);
+        this.#setEntries(this.entries.filter(({ number }) => this.#changedVersions.get(number) !== null));
+    }
+
+    /** Turns held versions into ordinary ones. */
+    releaseEntries(entries) {
+        if (entries.length === 0) return;
+        this.#setEntries(this.entries.map((entry) => (entries.includes(entry) ? { ...entry, isHeld: false } : entry)));
+    }
+
+    /** Follows a change of the note's lock. Plaintext versions are left to `encryptPlaintextVersions`. */
+    async changeLock(lock) {
+        const fromLock = this.lock;
+        this.index = { ...this.index, lock };
+        if (!inheritsKeyPairs(lock, fromLock)) await this.#rewriteVersions(this.entries, fromLock);
+    }
+
+    /** Moves the detached versions that the keyring opens to the note's key pairs, so that they outlive their password. */
+    reattachVersions() {
+        return this.#rewriteVersions(this.entries.filter((entry) => entry.isDetached));
+    }
+
+    /** Encrypts about a megabyte of a locked note's plaintext versions. */
+    async encryptPlaintextVersions() {
+        let byteCount = 0;
+        for (const entry of isLocked(this.lock) ? this.entries.filter(({ isPlaintext }) => isPlaintext) : []) {
+            if (byteCount >= MAX_ENCRYPTED_BYTES_PER_TRANSACTION) return;
+            byteCount += entry.size;
+            await this.#rewriteVersions([entry]);
+            // What could not be read or decrypted can't be encrypted, and must not stay readable.
+            this.removeEntries(
+                this.entries.filter(({ number, isPlaintext }) => number === entry.number && isPlaintext),
+            );
+        }
+    }
+
+    listChangedRecords() {
+        if (this.index === this.#storedIndex) return [];
+        const isStored = (number) => number < this.#storedIndex.nextNumber;
+        const records = [...this.#changedVersions]
+            .filter(([number, version]) => version || isStored(number))
+            .map(([number, version]) => [getVersionKey(this.#id, number), version]);
+        if (this.entries.length > 0) records.push([getHistoryKey(this.#id), this.index]);
+        else if (this.#storedIndex.entries.length > 0) records.push([getHistoryKey(this.#id), null]);
+        return records;
+    }
+
+    #setEntries(entries) {
+        this.index = { ...this.index, entries };
+    }
+
+    async #moveVersion({ text, conflict, ...fields }, fromLock) {
+        const { crypto, keyring } = this.#dependencies;
+        const move = (storedText) =>
+            storedText && moveText(crypto, storedText, { fromLock, toLock: this.lock, keyring, isDurable: true });
+        return {
+            ...fields,
+            text: await move(text),
+            conflict: conflict && { base: await move(conflict.base), winner: await move(conflict.winner) },
+        };
+    }
+
+    async #rewriteVersions(entries, fromLock = this.lock) {
+        for (const { number, isHeld } of entries) {
+            const version = await this.readVersion(number).catch(ignoreUnreadableText);
+            if (!version) continue;
+            const movedVersion = await this.#moveVersion(version, fromLock);
+            const movedEntry = createIndexEntry(number, movedVersion, isHeld);
+            this.#changedVersions.set(number, movedVersion);
+            this.#setEntries(this.entries.map((entry) => (entry.number === number ? movedEntry : entry)));
+        }
+    }
+
+    async #repeatsNewestVersion({ text, size }) {
+        const entry = this.entries.at(-1);
+        const newest = entry?.size === size && (await this.readVersion(entry.number).catch(ignoreUnreadableText));
+        if (!newest) return false;
+        if (text.state !== 'plaintext') return isSameStoredText(newest.text, text);
+        return (await this.decryptText(newest.text).catch(ignoreUnreadableText)) === text.body;
+    }
+}

@@ -1,0 +1,124 @@
+import { createChangedElsewhereError, createDamagedNoteError, UserFacingError } from '../errors.js';
+import { isLocked } from '../lock/lock.js';
+import { ignoreUnreadableText } from '../lock/stored_text.js';
+import { attachText, recoverFromHistory } from './damaged_notes.js';
+import { createEmptyNote, INITIAL_WRITE_ID, isLive } from './note.js';
+
+export const RETENTION_DAYS = 30;
+const DAY_MS = 86_400_000;
+
+/** Returns the whole days until the deleted note of `summary` is erased, rounded up. */
+export const countDaysLeft = ({ deletedAt }, now) =>
+    Math.min(RETENTION_DAYS, Math.ceil(RETENTION_DAYS - (now - deletedAt) / DAY_MS));
+
+/** Gives the deleted note in `transaction` its text again, or else its newest readable version. Returns whether it could. */
+export async function restoreDeletedText(transaction, changeTracker) {
+    const history = await transaction.getHistory();
+    const deletedEntry = history.listHeldEntries('deleted').at(-1);
+    for (const entry of deletedEntry ? [deletedEntry, ...[...history.entries].reverse()] : []) {
+        const version = await history.readVersion(entry.number).catch(ignoreUnreadableText);
+        if (!version) continue;
+        const content = version.content ?? { writeId: INITIAL_WRITE_ID, updatedAt: version.savedAt };
+        const writeId = changeTracker.recordRestoration(transaction, content.writeId);
+        const title = isLocked(transaction.note.lock) ? transaction.storedSummary.title : undefined;
+        const note = await attachText(transaction, transaction.note, version.text, { ...content, writeId, title });
+        if (!note) continue;
+        if (entry === deletedEntry) history.removeEntries([entry]);
+        await transaction.replaceNote(note);
+        return true;
+    }
+    return false;
+}
+
+/**
+ * Deletes, restores and erases notes. A deleted note is a tombstone, and its text is a held version, so that it
+ * follows the tombstone's lock as the rest of the history does.
+ */
+export class DeletedNotes {
+    #dependencies;
+
+    /** `isSyncMember()` says whether this device is in a cloud notebook. If not, its deletions never sync. */
+    constructor({ notebook, changeTracker, clock, isSyncMember }) {
+        this.#dependencies = { notebook, changeTracker, clock, isSyncMember };
+    }
+
+    /** Returns the summaries of the notes that can be restored, the last deleted first. */
+    listSummaries() {
+        const summaries = [...this.#dependencies.notebook.summaries.values()];
+        return summaries
+            .filter(({ isDeleted, deletedAt }) => isDeleted && deletedAt)
+            .sort((a, b) => b.deletedAt - a.deletedAt);
+    }
+
+    /** Deletes a note, and keeps it for RETENTION_DAYS. */
+    markDeleted(id) {
+        return this.#writeTombstone(id, 'deleted');
+    }
+
+    /** Erases a live or deleted note for good. */
+    eraseNote(id) {
+        return this.#writeTombstone(id, 'erased');
+    }
+
+    /** As `eraseNote`, but it throws if another device has restored the note meanwhile. */
+    eraseDeletedNote(id) {
+        return this.#writeTombstone(id, 'erased', { mustBeDeleted: true });
+    }
+
+    /** Returns whether deleting or erasing the note of `summary` reaches other devices. */
+    isErasureSynced(summary) {
+        const { changeTracker, isSyncMember } = this.#dependencies;
+        return isSyncMember() && !changeTracker.isLocalOnly(summary.sync);
+    }
+
+    restoreNote(id) {
+        const { notebook, changeTracker } = this.#dependencies;
+        const restore = async (transaction) => {
+            if (transaction.damage) {
+                if (!(await recoverFromHistory(transaction))) throw createDamagedNoteError();
+                return changeTracker.recordRecovery(transaction);
+            }
+            if (isLive(transaction.note) || (await restoreDeletedText(transaction, changeTracker))) return;
+            throw transaction.storedSummary.deletedAt
+                ? createDamagedNoteError()
+                : new UserFacingError('erased', 'That note has been erased.');
+        };
+        return notebook.update(id, restore, { allowDamaged: true });
+    }
+
+    /** Erases this device's copy of each note that was deleted more than RETENTION_DAYS ago. */
+    async eraseExpiredNotes() {
+        const { notebook, clock } = this.#dependencies;
+        const eraseIfDeleted = (transaction) => transaction.storedSummary.isDeleted && transaction.eraseLocalData();
+        for (const summary of this.listSummaries()) {
+            if (countDaysLeft(summary, clock.now()) <= 0)
+                await notebook.update(summary.id, eraseIfDeleted, { allowDamaged: true });
+        }
+    }
+
+    #writeTombstone(id, state, { mustBeDeleted = false } = {}) {
+        const { notebook, changeTracker, clock } = this.#dependencies;
+        const write = async (transaction) => {
+            const { storedSummary, damage } = transaction;
+            if (!storedSummary || (storedSummary.isDeleted && state === 'deleted')) return;
+            if (mustBeDeleted && !storedSummary.isDeleted) throw createChangedElsewhereError();
+            if (storedSummary.readOnly && !storedSummary.isDeleted && !damage) {
+                throw new UserFacingError('read-only', 'A read-only note can’t be deleted.');
+            }
+            // Deleting a damaged note must not delete a good copy elsewhere.
+            const isLocalOnly = Boolean(damage) || !this.isErasureSynced(storedSummary);
+            if (storedSummary.isDeleted && isLocalOnly) return transaction.eraseLocalData();
+
+            const hasText = !damage || (await recoverFromHistory(transaction));
+            const writeId = isLocalOnly
+                ? changeTracker.recordLocalDeletion(transaction)
+                : transaction.recordLocalWrite();
+            const note = hasText ? transaction.note : createEmptyNote(id, clock.now(), { kind: 'draft' });
+            await transaction.replaceNote({
+                ...note,
+                content: { state: hasText ? state : 'erased', writeId, updatedAt: clock.now() },
+            });
+        };
+        return notebook.update(id, write, { allowDamaged: true });
+    }
+}
