@@ -18,6 +18,17 @@ function subtractCommonValues(before, after) {
     };
 }
 
+/** Splits only the span that differs, extended to spaces, so one edit in a long paragraph stays cheap. */
+function listChangedWords(beforeText, afterText) {
+    const change = findChange(beforeText, afterText);
+    if (!change) return { removed: [], added: [] };
+    const prefixLength = beforeText.slice(0, change.from).lastIndexOf(' ') + 1;
+    const suffixStart = beforeText.indexOf(' ', change.to);
+    const suffixLength = suffixStart === -1 ? 0 : beforeText.length - suffixStart;
+    const listSpanWords = (text) => listWords(text.slice(prefixLength, text.length - suffixLength));
+    return subtractCommonValues(listSpanWords(beforeText), listSpanWords(afterText));
+}
+
 const listTouchedLines = (text, start, end) => text.slice(lineStart(text, start), lineEnd(text, end)).split('\n');
 const findNonBlankLine = (lines) => lines.find((line) => !isBlank(line));
 
@@ -31,7 +42,7 @@ export function summariseChanges(beforeText, afterText) {
     const beforeLines = listTouchedLines(beforeText, change.from, change.to);
     const afterLines = listTouchedLines(afterText, change.from, change.from + change.insert.length);
     const lines = subtractCommonValues(beforeLines, afterLines);
-    const words = subtractCommonValues(listWords(lines.removed.join('\n')), listWords(lines.added.join('\n')));
+    const words = listChangedWords(lines.removed.join('\n'), lines.added.join('\n'));
     const line = findNonBlankLine(lines.added) ?? findNonBlankLine(lines.removed) ?? findNonBlankLine(afterLines) ?? '';
     return {
         addedWordCount: measure(words.added.join(' ')).words,

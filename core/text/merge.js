@@ -18,14 +18,38 @@ const PLAIN_LINE_RULES = {
 };
 
 /**
+ * Where adjacent lines have equal keys, such as a ticked and an unticked "milk", moves a match to the one whose whole
+ * text is equal. `matches` maps indexes of `lines` to `otherLines`, and `otherMatches` is its inverse.
+ */
+function preferExactMatches(lines, matches, otherLines, otherMatches) {
+    function findUnmatchedNeighbour(text, start, step) {
+        for (let index = start + step; otherMatches[index] === UNMATCHED; index += step) {
+            if (otherLines[index] === text) return index;
+        }
+        return null;
+    }
+    matches.forEach((match, index) => {
+        if (match === UNMATCHED || lines[index] === otherLines[match]) return;
+        const exactMatch =
+            findUnmatchedNeighbour(lines[index], match, 1) ?? findUnmatchedNeighbour(lines[index], match, -1);
+        if (exactMatch === null) return;
+        otherMatches[match] = UNMATCHED;
+        otherMatches[exactMatch] = index;
+        matches[index] = exactMatch;
+    });
+}
+
+/**
  * The local or remote text, traced to the base. A line is `{ text, key, baseIndex, isMoved, position }`.
  * `position` is a base index, or halfway between two for a line that was inserted there.
  */
 class MergeSide {
-    constructor(name, text, baseKeys, getKey) {
+    constructor(name, text, { baseLines, baseKeys }, getKey) {
         const texts = splitLines(text);
         const keys = texts.map(getKey);
         const { sources, targets } = matchLines(baseKeys, keys);
+        preferExactMatches(texts, sources, baseLines, targets);
+        preferExactMatches(baseLines, targets, texts, sources);
         const orderedSources = new Int32Array(sources.length).fill(UNMATCHED);
         for (const index of findIncreasingSubsequence(sources)) orderedSources[index] = sources[index];
 
@@ -85,8 +109,8 @@ function hasConflictingReplacement(baseKeys, local, remote) {
 function mergeWithBase(texts, rules) {
     const baseLines = splitLines(texts.base);
     const baseKeys = baseLines.map(rules.getKey);
-    const local = new MergeSide('local', texts.local, baseKeys, rules.getKey);
-    const remote = new MergeSide('remote', texts.remote, baseKeys, rules.getKey);
+    const local = new MergeSide('local', texts.local, { baseLines, baseKeys }, rules.getKey);
+    const remote = new MergeSide('remote', texts.remote, { baseLines, baseKeys }, rules.getKey);
     let hasOverlap = hasConflictingReplacement(baseKeys, local, remote);
 
     /** The texts that `line` becomes: none if it is deleted, two if the sides' edits overlap. */
