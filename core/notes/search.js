@@ -1,35 +1,20 @@
 import { createPacer } from '../clock.js';
+import { inBatches } from '../queue.js';
 import { createExcerpt } from '../text/excerpt.js';
 import { compileSearchQuery, isNarrowerQuery } from '../text/search_query.js';
+import { getStoredSize } from './note_summary.js';
 
 const MAX_CACHE_BYTES = 32_000_000;
 const CACHE_ENTRY_OVERHEAD_BYTES = 100;
-const MAX_PAGE_NOTES = 250;
-const MAX_PAGE_LENGTH = 500_000;
+const BATCH_LIMITS = { count: 256, weight: 500_000, weigh: getStoredSize };
 const PROGRESS_INTERVAL_MS = 150;
-// More refused notes than this in one page mean that storage itself is failing.
-const MAX_REFUSED_PER_PAGE = 16;
 
 const getCacheBytes = (textLength) => 2 * textLength + CACHE_ENTRY_OVERHEAD_BYTES;
 
-function splitIntoPages(summaries) {
-    const pages = [];
-    let pageLength = Infinity;
-    for (const summary of summaries) {
-        if (pageLength >= MAX_PAGE_LENGTH || pages.at(-1).length === MAX_PAGE_NOTES) {
-            pages.push([]);
-            pageLength = 0;
-        }
-        pages.at(-1).push(summary);
-        pageLength += summary.size;
-    }
-    return pages;
-}
-
-/** Returns `{ id, summary, isPhrase, match }`, or null. `text` is undefined where only the title can be searched. */
+/** Returns `{ id, summary, isPhrase, match }`, or null. `text` is null where only the title can be searched. */
 function matchNote({ findMatch }, summary, text) {
     const { id, title = '', isLocked } = summary;
-    const inText = text === undefined ? null : findMatch(text);
+    const inText = text === null ? null : findMatch(text);
     // A title that is not in the text is a locked note's, a duplicate's or "Untitled".
     const inTitle = inText || !text?.includes(title) ? findMatch(title) : null;
     if (!inText && !inTitle) return null;
@@ -41,6 +26,13 @@ function matchNote({ findMatch }, summary, text) {
     }
     const { line, start, end } = isLocked ? { line: null } : createExcerpt(text, inText);
     return { id, summary, isPhrase: inText.isPhrase, match: { line, start, end, isInTitle: false, selection } };
+}
+
+/** Whether a note that changed from the summary `previous` to `current` now hides text that it showed. */
+function hidesText(previous, current) {
+    return (
+        current.isDeleted || (current.isLocked && (current.salt !== previous.salt || current.title !== previous.title))
+    );
 }
 
 /** Returns `reportProgress(results)`, which passes the first results to `onProgress` at once, and later ones at intervals. */
@@ -79,10 +71,11 @@ export class Search {
     /** Fills the cache ahead of a search, and stops when one starts. */
     async prepare() {
         const runCount = ++this.#runCount;
+        await this.#notebook.loaded;
         const yieldIfDue = createPacer(this.#clock);
-        for (const page of splitIntoPages(this.#notebook.listSummaries())) {
-            if (runCount !== this.#runCount || !this.#hasCacheRoom(page[0].size)) return;
-            await this.#readPage(page);
+        for (const batch of inBatches(this.#notebook.listSummaries(), BATCH_LIMITS)) {
+            if (runCount !== this.#runCount || !this.#hasCacheRoom(getStoredSize(batch[0]))) return;
+            await this.#readTexts(batch);
             await yieldIfDue();
         }
     }
@@ -95,25 +88,28 @@ export class Search {
      */
     async run(query, { signal, onProgress, unlockedKeysBySalt } = {}) {
         this.#runCount++;
+        await this.#notebook.loaded;
         const compiledQuery = compileSearchQuery(query);
         const { terms } = compiledQuery;
         const missedIds = new Set(isNarrowerQuery(terms, this.#misses.terms) ? this.#misses.ids : []);
-        this.#misses = { terms, ids: missedIds };
+        // A query for locked entries can quote them, so it is not kept.
+        if (!unlockedKeysBySalt?.size) this.#misses = { terms, ids: missedIds };
 
+        const summaries = this.#notebook.listSummaries().filter(({ id }) => !missedIds.has(id));
         const yieldIfDue = createPacer(this.#clock);
         const reportProgress = createProgressReporter(this.#clock, (found) => onProgress?.(this.refreshResults(found)));
         const results = [];
         let unreadableCount = 0;
-        for (const page of splitIntoPages(this.#notebook.listSummaries().filter(({ id }) => !missedIds.has(id)))) {
+        for (const batch of inBatches(summaries, BATCH_LIMITS)) {
+            const texts = signal?.aborted ? [] : await this.#readTexts(batch, { signal, unlockedKeysBySalt });
             if (signal?.aborted) return null;
-            const items = await this.#readPage(page, { signal, unlockedKeysBySalt });
-            if (signal?.aborted) return null;
-            for (const { summary, text } of items) {
-                const result = matchNote(compiledQuery, summary, text ?? undefined);
-                if (text === null) unreadableCount++;
+            batch.forEach((summary, index) => {
+                const text = texts[index];
+                const result = matchNote(compiledQuery, summary, text);
+                if (text === null && !summary.isLocked) unreadableCount++;
                 if (result) results.push(result);
                 else if (this.#isCacheable(summary, text)) missedIds.add(summary.id);
-            }
+            });
             reportProgress(results);
             await yieldIfDue();
         }
@@ -125,52 +121,29 @@ export class Search {
         const refreshed = [];
         for (const result of results) {
             const summary = this.#notebook.summaries.get(result.id);
-            if (!summary || summary.deleted || (summary.isLocked && summary.title !== result.summary.title)) continue;
             if (summary === result.summary) refreshed.push(result);
-            else if (summary.isLocked === result.summary.isLocked) refreshed.push({ ...result, summary });
+            else if (!hidesText(result.summary, summary)) refreshed.push({ ...result, summary });
         }
         return refreshed;
     }
 
-    /** Resolves to `{ summary, text }` items. `text` is null for an unreadable note, and undefined for a locked one. */
-    async #readPage(page, options = {}) {
-        const canUnlock = options.unlockedKeysBySalt?.size > 0;
-        const needsRead = ({ id, isLocked, kind }) =>
-            isLocked ? canUnlock && kind === 'journal' : !this.#textsById.has(id);
-        const items = page.map((summary) => ({ summary, text: this.#textsById.get(summary.id) }));
-        const readTexts = await this.#readTexts(page.filter(needsRead), options);
-        for (const item of items) {
-            const { summary } = item;
-            const text = readTexts.get(summary.id);
-            if (text === undefined || (text === null && summary.isLocked)) continue;
-            item.text = text;
-            if (this.#isCacheable(summary, text)) this.#cacheText(summary.id, text);
-        }
-        return items;
-    }
-
-    /** Resolves to a Map of texts by id. One row that storage refuses fails its whole batch, which is retried in halves. */
-    async #readTexts(allSummaries, options) {
-        const textsById = new Map();
-        const collectTexts = (batch) => batch.forEach(({ summary, text }) => textsById.set(summary.id, text));
-        const pendingBatches = allSummaries.length > 0 ? [allSummaries] : [];
-        for (let refusedCount = 0; pendingBatches.length > 0;) {
-            const summaries = pendingBatches.pop();
-            try {
-                await this.#notebook.scanTexts(summaries, collectTexts, options);
-            } catch (error) {
-                const middle = summaries.length >> 1;
-                if (middle > 0) pendingBatches.push(summaries.slice(middle), summaries.slice(0, middle));
-                else if (++refusedCount > MAX_REFUSED_PER_PAGE) throw error;
-                else textsById.set(summaries[0].id, null);
-            }
-        }
-        return textsById;
+    /** Resolves to the text of each of `summaries`, which is null for a note that is locked or unreadable. */
+    async #readTexts(summaries, options) {
+        const texts = summaries.map(({ id }) => this.#textsById.get(id));
+        const unread = summaries.filter((_summary, index) => texts[index] === undefined);
+        let index = -1;
+        const storeText = ({ text }) => {
+            index = texts.indexOf(undefined, index + 1);
+            texts[index] = text;
+            if (this.#isCacheable(summaries[index], text)) this.#cacheText(summaries[index].id, text);
+        };
+        if (unread.length > 0) await this.#notebook.scanTexts(unread, (items) => items.forEach(storeText), options);
+        return texts;
     }
 
     /** A summary that is no longer current belongs to a note that changed, perhaps by being locked, during the read. */
     #isCacheable(summary, text) {
-        return typeof text === 'string' && !summary.isLocked && this.#notebook.summaries.get(summary.id) === summary;
+        return text !== null && !summary.isLocked && this.#notebook.summaries.get(summary.id) === summary;
     }
 
     #hasCacheRoom(textLength) {

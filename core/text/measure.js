@@ -25,6 +25,7 @@ const COMMON_LETTER = String.raw`${listLetterRanges(0x1680)}\uAC00-\uD7A3`;
 const COMMON_TAIL = String.raw`!-\x9F\xA1-\u167F\u1681-\u1FFF\u200B-\u2027\uAC00-\uD7A3`;
 const COMMON_IDEOGRAPH = String.raw`\u3041-\u3096\u30A1-\u30FA\u30FC\u4E00-\u9FEF`;
 const COMMON_WORD = String.raw`[${COMMON_IDEOGRAPH}]|[${COMMON_LETTER}][${COMMON_TAIL}]*[\t\n \xA0]`;
+const COMMON_GAP_RUN = new RegExp(`[${COMMON_GAP}]*`, 'y');
 const COMMON_WORD_BATCH = new RegExp(`[${COMMON_GAP}]*(?:${COMMON_WORD})`.repeat(BATCH_WORD_COUNT), 'y');
 
 const encoder = new TextEncoder();
@@ -41,6 +42,7 @@ function countWords(text) {
             offset = COMMON_WORD_BATCH.lastIndex;
             continue;
         }
+        offset += execFrom(COMMON_GAP_RUN, text, offset)[0].length;
         const initial = execFrom(WORD_START, text, offset);
         if (!initial) return count;
         count++;

@@ -4,6 +4,7 @@ import Button from '../../components/button.js';
 import EmptyState from '../../components/empty_state.js';
 import Label from '../../components/label.js';
 import Spinner from '../../components/spinner.js';
+import { useObserved, useServices } from '../../contexts/services_context.js';
 import { useNoteSummaries } from '../../contexts/use_note_summaries.js';
 import { plural } from '../../core/text/plural.js';
 import NoteList from './note_list.js';
@@ -33,7 +34,11 @@ function createRows(results) {
 
 /** The notes of `kind`, or of all kinds if it is null, that match `query`. `renderRow(summary, { match })` draws one. */
 export default function SearchResults({ query, kind, renderRow, roundButton, onShowAll }) {
-    const { status, results, unreadableCount } = useSearchResults(query, useNoteSummaries());
+    const { journalLock } = useServices();
+    const journalKeys = useObserved(journalLock, ({ isUnlocked, unlockedKeysBySalt }) =>
+        kind === 'journal' && isUnlocked ? unlockedKeysBySalt : undefined,
+    );
+    const { status, results, unreadableCount } = useSearchResults(query, useNoteSummaries(), journalKeys);
     const shownResults = useMemo(
         () => (kind ? results.filter(({ summary }) => summary.kind === kind) : results),
         [results, kind],

@@ -11,7 +11,7 @@ class FormMemory {
 
     constructor(notebook) {
         notebook.subscribe(({ summary, previous }) => {
-            const hidesText = summary.deleted || (summary.isLocked && !previous?.isLocked);
+            const hidesText = summary.isDeleted || (summary.isLocked && !previous?.isLocked);
             if (hidesText && summary.id === this.#noteId) this.form = EMPTY_FORM;
         });
     }
