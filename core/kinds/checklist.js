@@ -4,7 +4,6 @@ import { isBlank, lineEnd, lineStart } from '../text/lines.js';
 
 // A box followed by "(" is a Markdown link.
 const BOX = /^(([ \t\u00A0]*)(?:[-*+•][ \t\u00A0]*)?)\[([ \u00A0xX]?)\](?!\()([ \t\u00A0]?)/;
-const BOX_AT_OFFSET = new RegExp(BOX.source, 'my');
 const INDENT_AND_BULLET = /^([ \t]*)((?:[-*+–]|\d{1,9}[.)])\s+|[•◦▪‣・]\s*)?/;
 // The boxes and ticks that other apps export, after any bullet or number. Group 1 is set for a ticked one.
 const FOREIGN_BOX = /^(?:([☑☒✅✓✔🗹]|\[[xX✓✔]\](?!\())|[☐□▢◻◽⬜❏❑❒🔲○◯⚪]|\[ ?\](?!\())[\uFE0E\uFE0F]?\s*/u;
@@ -82,14 +81,12 @@ export function tick(text, line) {
     return { from, to: from + row.mark.length, insert: row.done ? ' ' : 'x' };
 }
 
-/** Calls `visit(done, wordsOffset)` for each item. It creates no rows, since it runs on every save. */
-export function scanItems(text, visit) {
-    for (let start = 0; start < text.length; start = lineEnd(text, start) + 1) {
-        BOX_AT_OFFSET.lastIndex = start;
-        if (!BOX_AT_OFFSET.test(text)) continue;
-        const mark = text[text.indexOf('[', start) + 1];
-        visit(mark === 'x' || mark === 'X', BOX_AT_OFFSET.lastIndex);
-    }
+/** Returns whether `line` is a ticked item, or undefined if it is no item. It runs on every line at every save. */
+export function readDone(line) {
+    // Comparing the usual prefixes is several times as fast as a pattern on Hermes.
+    if (line.startsWith('- [ ] ')) return false;
+    if (line.startsWith('- [x] ')) return true;
+    return line.includes('[') ? readRow(line).done : undefined;
 }
 
 /** In the text view, Enter in an item starts the next one, and Enter in an empty item ends the list. */

@@ -1,8 +1,8 @@
 import { detach, firstCharacters } from '../text/characters.js';
-import { leadingLines, lineEnd } from '../text/lines.js';
+import { isBlank, leadingLines } from '../text/lines.js';
 import { firstLine } from '../text/title.js';
 import { LINE_TOOLS } from '../text/tools.js';
-import { continueList, readRow, scanItems, writeChecklist } from './checklist.js';
+import { continueList, readDone, readRow, writeChecklist } from './checklist.js';
 import { LIST_ACTIONS } from './checklist_actions.js';
 import { parseDictatedItems } from './checklist_input.js';
 import { listLineTools } from './checklist_tools.js';
@@ -33,16 +33,19 @@ const PLAIN = {
 };
 
 function summariseList(text) {
-    const titleEnd = lineEnd(text, text.search(/\S/));
+    const lines = text.split('\n');
+    const titleIndex = lines.findIndex((line) => !isBlank(line));
     const progress = { done: 0, total: 0 };
     const openItems = [];
-    scanItems(text, (done, offset) => {
+    for (let index = 0; index < lines.length; index++) {
+        const done = readDone(lines[index]);
+        if (done === undefined) continue;
         progress.total++;
         if (done) progress.done++;
-        else if (offset > titleEnd && openItems.length < MAX_PREVIEW_ITEMS) {
-            openItems.push(text.slice(offset, lineEnd(text, offset)).trim());
+        else if (index > titleIndex && openItems.length < MAX_PREVIEW_ITEMS) {
+            openItems.push(readRow(lines[index]).words.trim());
         }
-    });
+    }
     if (progress.total === 0) return PLAIN.summarise(text);
     return { preview: previewOf(openItems.filter(Boolean), ', '), progress };
 }
