@@ -16,7 +16,7 @@ export default function CopySnippetButton({ summary, actions }) {
     async function copySnippet() {
         const unlocked = await actions.unlock(summary);
         if (!unlocked) return;
-        const { note, text } = await sessions.read(summary.id, unlocked.lock);
+        const { note, text } = await sessions.read(summary.id, unlocked.unlockedKeys);
         await copy(requireSnippetText(text, note.flags));
     }
 

@@ -8,6 +8,7 @@ import NoteRow from './note_row.js';
 import SearchBar from './search_bar.js';
 import SearchResults from './search_results.js';
 import TileNotes from './tile_notes.js';
+import { useJournalKeyLifetime } from './use_journal_key_lifetime.js';
 import { useNoteCreation } from './use_note_creation.js';
 
 export default function HomePage() {
@@ -15,6 +16,7 @@ export default function HomePage() {
     const [tile, setTile] = useState(TILES[0]);
     const [query, setQuery] = useState('');
     const creation = useNoteCreation(tile.kind ?? 'draft', actions);
+    useJournalKeyLifetime(tile.kind === 'journal');
 
     const renderRow = useCallback(
         (summary, options) => (

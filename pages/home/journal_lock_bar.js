@@ -1,12 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import Button from '../../components/button.js';
+import { View } from 'react-native';
+import Chip from '../../components/chip.js';
 import IconButton from '../../components/icon_button.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
 import { ROW } from '../../palette.js';
 
 /** The Journal tile's lock: set it, open it, close it, and change or remove its password. */
-export default function JournalLockBar({ style }) {
+export default function JournalLockBar() {
     const { journalLock, Menu } = useServices();
     const actions = useNoteActions();
     const isEnabled = useObserved(journalLock, () => journalLock.isEnabled);
@@ -25,8 +25,8 @@ export default function JournalLockBar({ style }) {
         { title: 'Remove lock', run: actions.removeJournalLock },
     ];
     return (
-        <View style={[ROW, style]}>
-            <Button {...getButtonProps()} look="quiet" style={styles.button} />
+        <View style={ROW}>
+            <Chip {...getButtonProps()} />
             {isEnabled && (
                 <Menu actions={menuItems}>
                     {(trigger) => <IconButton {...trigger} icon="dots-vertical" label="Journal lock options" />}
@@ -35,7 +35,3 @@ export default function JournalLockBar({ style }) {
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    button: { flex: 1 },
-});

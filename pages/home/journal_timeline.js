@@ -9,14 +9,17 @@ import { themed } from '../../contexts/palette_context.js';
 import { useServices } from '../../contexts/services_context.js';
 import { useDates } from '../../contexts/use_dates.js';
 import { dayOf, entriesOn, timeline } from '../../core/kinds/journal.js';
+import { plural } from '../../core/text/plural.js';
 import { CORNER } from '../../palette.js';
+import JournalLockBar from './journal_lock_bar.js';
 import NoteList from './note_list.js';
 import OnThisDay from './on_this_day.js';
+import TileBar from './tile_bar.js';
 
 /** The Journal tile: Today, a folding calendar, On this day, and the entries by date. */
 export default function JournalTimeline({ rows: entries, renderRow, empty, roundButton }) {
     const styles = useStyles();
-    const { clock } = useServices();
+    const { clock, notebook } = useServices();
     const { formatDay } = useDates();
     const actions = useNoteActions();
     const [showsCalendar, setShowsCalendar] = useState(false);
@@ -32,10 +35,12 @@ export default function JournalTimeline({ rows: entries, renderRow, empty, round
         setChosenDay(null);
     }
 
-    function openToday() {
+    async function openToday() {
         resetCalendar(false);
+        // Just after launch, today's entry may not be among `entries` yet.
+        await notebook.loaded;
         const today = dayOf(clock.now());
-        const [latest] = entriesOn(entries, today);
+        const [latest] = entriesOn(notebook.listSummaries(), today).filter(({ kind }) => kind === 'journal');
         return latest ? actions.open(latest) : startOn(today);
     }
 
@@ -68,6 +73,9 @@ export default function JournalTimeline({ rows: entries, renderRow, empty, round
                     onPress={() => resetCalendar(!showsCalendar)}
                 />
             </ButtonRow>
+            <TileBar text={entries.length > 0 && plural(entries.length, 'entry', 'entries')}>
+                <JournalLockBar />
+            </TileBar>
             {showsCalendar ? (
                 <View style={styles.calendar}>
                     <MonthCalendar entries={entries} selected={showsOneDay ? chosenDay : null} onSelect={chooseDay} />
@@ -98,7 +106,7 @@ export default function JournalTimeline({ rows: entries, renderRow, empty, round
 }
 
 const useStyles = themed((palette) => ({
-    header: { gap: 12, marginBottom: 12 },
-    calendar: { padding: 4, borderRadius: CORNER.card, backgroundColor: palette.card },
+    header: { gap: 4 },
+    calendar: { marginBottom: 12, padding: 4, borderRadius: CORNER.card, backgroundColor: palette.card },
     heading: { paddingTop: 4, paddingBottom: 10 },
 }));

@@ -56,6 +56,7 @@ export default function OnThisDay({ entries, onOpen }) {
 
 const useStyles = themed((palette) => ({
     card: {
+        marginBottom: 12,
         paddingHorizontal: GUTTER,
         paddingTop: 12,
         borderWidth: 1,

@@ -121,6 +121,14 @@ test('Undo scrolls to the item that it changes', async ({ app }) => {
     await expect(app.control('checkbox', 'item 0.1')).toBeInViewport();
 });
 
+test('a list reopens where it was left', async ({ app }) => {
+    await startList(app, SHOP);
+    await app.control('checkbox', 'item 4.6').click();
+    await app.press('Back');
+    await app.row('Shop').click();
+    await expect(app.control('checkbox', 'item 4.2')).toBeInViewport();
+});
+
 test('closing Find shows the matching item in the checklist', async ({ app }) => {
     await startList(app, SHOP);
     await app.choose('More', 'Find');

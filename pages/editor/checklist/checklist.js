@@ -19,6 +19,7 @@ import OpenRowBar from './open_row_bar.js';
 import { useChecklistEditor } from './use_checklist_editor.js';
 import { useDrag } from './use_drag.js';
 import { useRowReveal } from './use_row_reveal.js';
+import { useSavedScrollPosition } from './use_saved_scroll_position.js';
 
 export default function Checklist({ note, readOnly }) {
     const styles = useStyles();
@@ -38,6 +39,7 @@ export default function Checklist({ note, readOnly }) {
         [hidesDone, progress, visibleRows],
     );
     const openRow = openId === null ? null : visibleRows.find((row) => row.id === openId);
+    const scrollProps = useSavedScrollPosition(list, note, visibleRows.length);
     const onListLayout = useRowReveal(list, editor, openRow);
     const { dragged, handlers, ghostStyle } = useDrag(list, visibleRows, (id, targetId) =>
         attempt(() => editor.dropItem(id, targetId)),
@@ -103,6 +105,7 @@ export default function Checklist({ note, readOnly }) {
             <View style={styles.fill} onLayout={onListLayout}>
                 <List
                     ref={list}
+                    {...scrollProps}
                     data={visibleRows}
                     renderItem={renderRow}
                     keyExtractor={getRowKey}
