@@ -2,8 +2,6 @@ import * as v from 'valibot';
 import { parseJson } from '../json.js';
 import { createOfflineError, createResponseError } from './http_errors.js';
 
-export { SIGNED_OUT } from './http_errors.js';
-
 export const TIMEOUT_MS = 10_000;
 
 /** Reads the stream rather than `response.text()`, which can't tell a slow download from a dead one. */
@@ -58,7 +56,7 @@ async function fetchWithTimeout({ fetch, clock }, url, { timeoutMs, signal, ...o
 
 /**
  * Sends `body` as JSON. The response must match `schema`, or have status 204 if there is no schema.
- * `network` is `{ fetch, clock, decodeUtf8 }`. Every failure is a UserFacingError.
+ * `network` is `{ fetch, clock, crypto }`. Every failure is a UserFacingError.
  */
 export async function requestJson(
     network,
@@ -77,7 +75,7 @@ export async function requestJson(
         timeoutMs,
         signal,
     });
-    const responseBody = buffer.byteLength > 0 ? parseJson(network.decodeUtf8(buffer)) : undefined;
+    const responseBody = buffer.byteLength > 0 ? parseJson(network.crypto.decodeUtf8(buffer)) : undefined;
     if (schema ? response.ok && v.is(schema, responseBody) : response.status === 204) return responseBody;
     throw createResponseError(response, responseBody);
 }

@@ -54,9 +54,9 @@ function createConnection(network, bandwidths, { address, token, seen, signal: c
     };
 }
 
-/** The sync server over HTTP. `crypto` is optional, and supplies the device's native `decodeUtf8`. */
+/** The sync server over HTTP. */
 export function createHttpCloud({ fetch, clock, crypto }) {
-    const network = { fetch, clock, decodeUtf8: crypto?.decodeUtf8 ?? ((buffer) => new TextDecoder().decode(buffer)) };
+    const network = { fetch, clock, crypto };
     const bandwidths = {
         upload: new BandwidthEstimator(clock, INITIAL_UPLOAD_WINDOW_BYTES),
         download: new BandwidthEstimator(clock, INITIAL_DOWNLOAD_WINDOW_BYTES),

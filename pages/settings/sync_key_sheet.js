@@ -4,14 +4,12 @@ import Label from '../../components/label.js';
 import Sheet from '../../components/sheet.js';
 import { useCopy } from '../../components/use_copy.js';
 import { themed } from '../../contexts/palette_context.js';
-import { useServices } from '../../contexts/services_context.js';
 import { formatSetupCode } from '../../core/sync/setup_code.js';
 import { CORNER, GUTTER, MONO } from '../../palette.js';
 
 export default function SyncKeySheet({ address, syncKey, onClose }) {
     const styles = useStyles();
     const copy = useCopy();
-    const { sync } = useServices();
     return (
         <Sheet title="Your sync key" onDismiss={onClose}>
             <Label>
@@ -28,7 +26,7 @@ export default function SyncKeySheet({ address, syncKey, onClose }) {
             <Button
                 title="Copy set-up code"
                 icon="content-copy"
-                onPress={() => copy(formatSetupCode(address ?? sync.state.value.address, syncKey))}
+                onPress={() => copy(formatSetupCode(address, syncKey))}
             />
             <ButtonRow>
                 <Button title="Copy key" look="quiet" onPress={() => copy(syncKey)} />

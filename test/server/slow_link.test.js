@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createHttpCloud } from '../../core/sync/transport.js';
 import { startTestServer } from '../support/database.js';
+import { nodeCrypto } from '../support/device.js';
 import { enrol, newChange } from '../support/http_client.js';
 import { SlowLink } from '../support/slow_link.js';
 
@@ -16,7 +17,11 @@ const listIds = (records) => records.map(({ id }) => id);
 async function connect(kilobitsPerSecond = 96) {
     const link = new SlowLink(kilobitsPerSecond);
     const otherDevice = await enrol(url);
-    const remote = createHttpCloud(link).connect(url, otherDevice.token, { seen: 0 });
+    const remote = createHttpCloud({ fetch: link.fetch, clock: link.clock, crypto: nodeCrypto }).connect(
+        url,
+        otherDevice.token,
+        { seen: 0 },
+    );
     const pushAll = (changes) => Promise.all(changes.map((change) => remote.push(change, 0)));
     async function pullPages(since = 0) {
         const page = await link.runUntilSettled(remote.pull(since));

@@ -16,7 +16,8 @@ export class SlowLink {
 
     fetch = async (url, options) => {
         await this.#transfer(this.upstream, options.body?.length ?? 0, options.signal);
-        const serverCall = fetch(url, options).then(async (response) => ({
+        // The server would hold a long poll in real time, so it is asked to answer at once.
+        const serverCall = fetch(url.replace(/&wait=\d+/, ''), options).then(async (response) => ({
             status: response.status,
             bytes: new Uint8Array(await response.arrayBuffer()),
         }));

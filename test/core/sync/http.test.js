@@ -5,13 +5,14 @@ import { test } from 'node:test';
 import { systemClock } from '../../../core/clock.js';
 import { readAddress } from '../../../core/sync/address.js';
 import { createHttpCloud } from '../../../core/sync/transport.js';
+import { nodeCrypto } from '../../support/device.js';
 import { FakeClock, tick } from '../../support/fake_clock.js';
 import { newChange } from '../../support/http_client.js';
 
 const ADDRESS = 'https://notes.example.com';
 
 /** Every call of the transport, on a mock `fetch`. */
-function createCalls(fetch, { clock = new FakeClock(), signal, crypto } = {}) {
+function createCalls(fetch, { clock = new FakeClock(), signal, crypto = nodeCrypto } = {}) {
     const cloud = createHttpCloud({ fetch, clock, crypto });
     const remote = cloud.connect(ADDRESS, 'token', { seen: 0, signal });
     return {
@@ -103,7 +104,7 @@ test('a redirect is not followed', async (context) => {
     });
     await once(server.listen(0, '127.0.0.1'), 'listening');
     context.after(() => server.close());
-    const cloud = createHttpCloud({ fetch, clock: systemClock });
+    const cloud = createHttpCloud({ fetch, clock: systemClock, crypto: nodeCrypto });
     await assert.rejects(cloud.addDevice(`http://127.0.0.1:${server.address().port}`, 'secret'), /redirects/);
     assert.deepEqual(paths, ['/devices']);
 });

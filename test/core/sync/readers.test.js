@@ -13,7 +13,7 @@ import { runs } from '../../support/random.js';
 
 const refusal = (error) => assert.ok(error instanceof UserFacingError, error);
 const remoteOn = (fetch, clock = new FakeClock()) =>
-    createHttpCloud({ fetch, clock }).connect(ADDRESS, 'token', { seen: 0 });
+    createHttpCloud({ fetch, clock, crypto }).connect(ADDRESS, 'token', { seen: 0 });
 const anyRecord = () => ({ id: randomUUID(), deleted: false, payload: 'AAAA' });
 
 test('a sync key reads the same however it is typed, and any one wrong letter is a typo', async () => {
@@ -56,6 +56,7 @@ test('any reply gives a value or a refusal', async () => {
         {
             records: fc.array(junk),
             revision: fc.oneof(junk, fc.nat()),
+            deferred: fc.array(junk),
             more: junk,
             results: fc.array(junk),
             record: junk,
