@@ -61,9 +61,16 @@ export default memo(function NoteRow({ summary, view, actions, match, showsEntry
                                 match={match}
                                 isCompact={isCompact}
                             />
+                            {summary.isDamaged && (
+                                <Label type="detail" tone="danger">
+                                    Damaged
+                                </Label>
+                            )}
                             {summary.notice && (
                                 <Label type="detail" tone="accent">
-                                    Merged from another device
+                                    {summary.notice === 'repaired'
+                                        ? 'Repaired from the server'
+                                        : 'Merged from another device'}
                                 </Label>
                             )}
                         </Touchable>
