@@ -21,7 +21,7 @@ export default function Chip({ icon, title, isSelected = false, ...props }) {
 }
 
 const useStyles = themed((palette) => ({
-    target: { justifyContent: 'center', maxWidth: 280, minHeight: TARGET },
+    target: { alignSelf: 'flex-start', justifyContent: 'center', maxWidth: 280, minHeight: TARGET },
     chip: {
         ...ROW,
         gap: 6,

@@ -17,11 +17,11 @@ export const getAttachedEditor = (note) => attachedEditors.get(note);
 export function attachEditor(note, editor, attempt) {
     function readNote(edit) {
         editor.state.readNote();
-        if (edit?.replayed) editor.revealOffset(edit.change.from + Math.min(1, edit.change.insert.length));
+        if (edit?.replayed) editor.revealSelection(note.selection);
         const { start, end } = note.selection;
         if (start === end) return;
         // A selection from Search, Find or Undo is not drawn here, so it must not narrow what a tool acts on.
-        editor.revealOffset(start);
+        editor.revealSelection(note.selection);
         note.select(caretAt(end));
     }
 

@@ -40,16 +40,17 @@ export class ChecklistEditor {
         return this.state.value.rows;
     }
 
-    /** Scrolls to the row at `offset` in the note's text. */
-    revealOffset(offset) {
-        this.state.set({ revealRequest: { id: this.#rows[findRowIndexAt(this.#rows, offset)]?.id } });
+    /** Scrolls to the row of a selection in the note's text. A row with selected text is shown in spite of Hide done. */
+    revealSelection({ start, end }) {
+        const { id } = this.#rows[findRowIndexAt(this.#rows, start)];
+        this.state.set({ revealRequest: { id }, ...(start < end && { unhiddenIds: [id] }) });
     }
 
     clearFocusRequest = () => this.state.set({ focusRequest: null });
 
     setHidesDone(hidesDone) {
         this.#note.setViewState({ hidesDone });
-        this.state.set({ hidesDone, justTickedIds: [] });
+        this.state.set({ hidesDone, unhiddenIds: [] });
     }
 
     setName(fieldText) {
@@ -59,12 +60,12 @@ export class ChecklistEditor {
 
     toggleDone(id) {
         this.#withRow(id, (row, index) => {
-            const { hidesDone, justTickedIds } = this.state.value;
+            const { hidesDone, unhiddenIds } = this.state.value;
             const rows = items.setItemDone(this.#rows, index, !row.done);
-            this.state.commit({ rows, justTickedIds: hidesDone ? [...justTickedIds, id] : justTickedIds });
+            this.state.commit({ rows, unhiddenIds: hidesDone ? [...unhiddenIds, id] : unhiddenIds });
             if (!hidesDone) return;
             this.#cancelHide?.();
-            this.#cancelHide = this.#clock.after(HIDE_DELAY_MS, () => this.state.set({ justTickedIds: [] }));
+            this.#cancelHide = this.#clock.after(HIDE_DELAY_MS, () => this.state.set({ unhiddenIds: [] }));
         });
     }
 

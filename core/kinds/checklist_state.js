@@ -6,7 +6,7 @@ import { insertSiblings } from './checklist_items.js';
 import { isHeadingPromoted } from './checklist_sections.js';
 import { selectVisibleRows } from './checklist_view.js';
 
-const VISIBILITY_KEYS = ['rows', 'openId', 'hidesDone', 'justTickedIds'];
+const VISIBILITY_KEYS = ['rows', 'openId', 'hidesDone', 'unhiddenIds'];
 
 const dropPlaceholders = (rows) => rows.filter((row) => !row.isPlaceholder);
 
@@ -25,7 +25,7 @@ function restorePlaceholder(rows, newRows) {
  *   draft          the text in Add item
  *   sectionId      the heading that Add item adds under, or null for the end of the list
  *   hidesDone      whether ticked items are hidden
- *   justTickedIds  the ticked items that are not hidden yet
+ *   unhiddenIds    the ticked items that are shown anyway, because they were just ticked or found
  *   focusRequest   `{ caret }` until the open row's field, or else Add item, has taken focus
  *   revealRequest  `{ id }` of the row to scroll to
  */
@@ -45,7 +45,7 @@ export class ChecklistState extends Observable {
             draft: '',
             sectionId: null,
             hidesDone: note.viewState.hidesDone ?? false,
-            justTickedIds: [],
+            unhiddenIds: [],
             focusRequest: note.text === '' ? { caret: 0 } : null,
             revealRequest: null,
         };

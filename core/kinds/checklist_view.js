@@ -7,16 +7,16 @@ import { getComparisonKey } from './checklist_items.js';
 const MAX_SUGGESTION_COUNT = 3;
 
 /**
- * Returns the headings and items to show. With `hidesDone`, a ticked item is left out unless it is open, was just
- * ticked, or has a descendant that is shown.
+ * Returns the headings and items to show. With `hidesDone`, a ticked item is left out unless it is open, is among
+ * `unhiddenIds`, or has a descendant that is shown.
  */
-export function selectVisibleRows({ rows, openId, hidesDone, justTickedIds }) {
+export function selectVisibleRows({ rows, openId, hidesDone, unhiddenIds }) {
     const visibleRows = [];
     let nextVisibleDepth = 0;
     for (let index = rows.length - 1; index >= 0; index--) {
         const row = rows[index];
         const isShown = row.isItem
-            ? !hidesDone || !row.done || nextVisibleDepth > row.depth || justTickedIds.includes(row.id)
+            ? !hidesDone || !row.done || nextVisibleDepth > row.depth || unhiddenIds.includes(row.id)
             : isHeadingAt(rows, index);
         if (!isShown && row.id !== openId) continue;
         visibleRows.push(row);

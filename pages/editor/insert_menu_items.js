@@ -15,8 +15,9 @@ export function createInsertSnippetItem(note, { services, present }) {
         const insert = requireSnippetText(snippet.text, snippet.note.flags);
         const checklistEditor = getAttachedEditor(note);
         if (checklistEditor) return checklistEditor.insertText(insert);
-        const { start, end } = note.text === textBefore ? selection : note.selection;
-        note.edit({ from: start, to: end, insert });
+        // Selected text stays, since a field without focus does not draw its selection.
+        const { end } = note.text === textBefore ? selection : note.selection;
+        note.edit({ from: end, to: end, insert });
     }
     return { title: 'Insert snippet', run: insertSnippet };
 }

@@ -16,8 +16,17 @@ function scrollRowIntoView(list, index) {
 
 /** Scrolls on the next frame, when FlashList has measured a new row. Returns the function that cancels it. */
 function scheduleScroll(list, editor, { id }) {
-    const findIndex = () => editor.state.visibleRows.findIndex((row) => row.id === id);
-    const frame = requestAnimationFrame(() => list.current && scrollRowIntoView(list.current, findIndex()));
+    const frame = requestAnimationFrame(() => {
+        if (!list.current) return;
+        const { value, visibleRows } = editor.state;
+        const isName = id === value.rows[0].id && !value.rows[0].isItem;
+        if (isName) list.current.scrollToTop({ animated: false });
+        else
+            scrollRowIntoView(
+                list.current,
+                visibleRows.findIndex((row) => row.id === id),
+            );
+    });
     return () => cancelAnimationFrame(frame);
 }
 

@@ -233,6 +233,13 @@ describe('Hide done', () => {
         assert.deepEqual(getVisibleWords(), ['b', 'b2']);
     });
 
+    test('shows a ticked item that Find selects', async () => {
+        const { note, editor, getVisibleWords } = await openChecklist('[x] a\n[x] b');
+        editor.setHidesDone(true);
+        note.revealSelection({ start: 10, end: 11 });
+        assert.deepEqual(getVisibleWords(), ['b']);
+    });
+
     test('hides an item a moment after it is ticked', async () => {
         const { editor, clock, findId, getVisibleWords } = await openChecklist('[ ] a\n[ ] b');
         editor.setHidesDone(true);
