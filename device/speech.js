@@ -1,7 +1,7 @@
-import { requireNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as Recogniser } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
+import { supportsLanguageOnDevice } from '../modules/on_device_speech/index.js';
 import { rankLanguageTags } from './language_tags.js';
 
 // Before Android 13, staying on the device is only a preference.
@@ -18,8 +18,7 @@ const PROBLEMS = {
 /** iOS uses the network, whatever the request says, for a language that it can't recognise on the device. */
 async function chooseIosLanguage(deviceLocale) {
     const { locales } = await Recogniser.getSupportedLocales({});
-    const onDeviceSpeech = requireNativeModule('OnDeviceSpeech');
-    const lang = rankLanguageTags(locales, deviceLocale).find((tag) => onDeviceSpeech.supportsLanguage(tag));
+    const lang = rankLanguageTags(locales, deviceLocale).find(supportsLanguageOnDevice);
     return lang ? { lang } : { problem: 'unavailable' };
 }
 

@@ -35,6 +35,7 @@ test('a double tap on Replace all replaces once', async ({ app }) => {
     await app.start('cat cat');
     await app.choose('More', 'Find');
     await app.field('Find text').fill('cat');
+    await app.toggle('Show replace');
     await app.field('Replace with').fill('cats');
     await tapRapidly(app, 'Replace all', 'Replace all');
     await app.press('Close find');

@@ -40,8 +40,8 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-localization', () => ({
-    getLocales: () => [{ languageTag: 'de-AT', languageCode: 'de', regionCode: 'AT' }],
-    getCalendars: () => [{ firstWeekday: 2 }],
+    getLocales: jest.fn(() => [{ languageTag: 'de-AT', languageCode: 'de', regionCode: 'AT' }]),
+    getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 
 jest.mock('expo-secure-store', () => {
@@ -119,16 +119,18 @@ jest.mock('expo-file-system', () => {
         }
         delete() {
             if (!this.exists) throw new Error(`${this.uri} does not exist`);
-            for (const uri of contentsByUri.keys()) if (uri.startsWith(this.uri)) contentsByUri.delete(uri);
+            for (const uri of contentsByUri.keys()) if (`${uri}/`.startsWith(`${this.uri}/`)) contentsByUri.delete(uri);
         }
     }
     return {
         contentsByUri,
         Directory: FileSystemEntry,
         File: FileSystemEntry,
-        Paths: { cache: { uri: 'file:///cache' } },
+        Paths: { cache: { uri: 'file:///cache' }, document: { parentDirectory: { uri: 'file:///data' } } },
     };
 });
+
+jest.mock('../../modules/on_device_speech/index.js', () => ({ supportsLanguageOnDevice: jest.fn(() => true) }));
 
 jest.mock('expo-speech-recognition', () => {
     const EventEmitter = require('node:events');

@@ -3,11 +3,14 @@ import { speech } from '../../device/speech.js';
 import { describePlatform, isAndroid } from './platform.js';
 
 const { events, ExpoSpeechRecognitionModule: recogniser } = jest.requireMock('expo-speech-recognition');
+const { getLocales } = jest.requireMock('expo-localization');
+const { supportsLanguageOnDevice } = jest.requireMock('../../modules/on_device_speech/index.js');
 const versionSpy = jest.spyOn(Platform, 'Version', 'get');
 const onResult = jest.fn();
 const onEnd = jest.fn();
 
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+const listEndProblems = () => onEnd.mock.calls.map(([problem]) => problem);
 
 async function startListening() {
     const recognition = speech.listen({ onResult, onEnd });
@@ -16,12 +19,13 @@ async function startListening() {
 }
 
 function expectEndWithoutStart(problem) {
-    expect(onEnd.mock.calls).toEqual([[problem]]);
+    expect(listEndProblems()).toEqual([problem]);
     expect(recogniser.start).not.toHaveBeenCalled();
 }
 
 beforeEach(() => {
     jest.clearAllMocks();
+    supportsLanguageOnDevice.mockImplementation(() => true);
     events.removeAllListeners();
     versionSpy.mockReturnValue(isAndroid ? 34 : '18.0');
 });
@@ -34,13 +38,13 @@ test('recognition is required to run on the device', async () => {
 test('a partial result is forwarded to onResult', async () => {
     await startListening();
     events.emit('result', { isFinal: false, results: [{ transcript: 'hallo' }] });
-    expect(onResult).toHaveBeenCalledWith({ text: 'hallo', isFinal: false });
+    expect(onResult).toHaveBeenCalledWith({ text: 'hallo', isFinal: false, isSettled: false });
 });
 
 test('an empty result list is forwarded as empty text', async () => {
     await startListening();
     events.emit('result', { isFinal: true, results: [] });
-    expect(onResult).toHaveBeenCalledWith({ text: '', isFinal: true });
+    expect(onResult).toHaveBeenCalledWith({ text: '', isFinal: true, isSettled: true });
 });
 
 test('an audio error calls onEnd once, even if stop follows', async () => {
@@ -48,11 +52,12 @@ test('an audio error calls onEnd once, even if stop follows', async () => {
     events.emit('error', { error: 'audio-capture' });
     events.emit('end');
     recognition.stop();
-    expect(onEnd.mock.calls).toEqual([['interrupted']]);
+    expect(listEndProblems()).toEqual(['interrupted']);
 });
 
 test('stop removes every event listener', async () => {
     const recognition = await startListening();
+    expect(events.eventNames()).toHaveLength(3);
     recognition.stop();
     expect(events.eventNames()).toEqual([]);
 });
@@ -64,7 +69,7 @@ test('recognition does not start without the microphone permission', async () =>
 });
 
 test('recognition does not start without on-device support', async () => {
-    recogniser.supportsOnDeviceRecognition.mockReturnValueOnce(false);
+    (isAndroid ? recogniser.supportsOnDeviceRecognition : supportsLanguageOnDevice).mockReturnValueOnce(false);
     await startListening();
     expectEndWithoutStart('unavailable');
 });
@@ -76,9 +81,33 @@ test('recognition does not start if aborted during the permission prompt', async
 });
 
 describePlatform('ios', () => {
-    test('lang is the device locale', async () => {
+    const locales = ['de-AT', 'de-CH', 'de-DE', 'en-AE', 'en-GB', 'en-US', 'zh-CN', 'zh-HK', 'zh-TW'];
+
+    beforeEach(() => recogniser.getSupportedLocales.mockResolvedValueOnce({ locales, installedLocales: locales }));
+
+    test.each([
+        ['de-AT', { languageCode: 'de', regionCode: 'AT' }],
+        ['en-US', { languageCode: 'en', languageRegionCode: 'DE', regionCode: 'DE' }],
+        ['en-GB', { languageCode: 'en', languageRegionCode: 'GB', regionCode: 'US' }],
+        ['zh-TW', { languageCode: 'zh', languageScriptCode: 'Hant', regionCode: 'US' }],
+    ])('lang is %s for %j', async (lang, deviceLocale) => {
+        getLocales.mockReturnValueOnce([deviceLocale]);
         await startListening();
-        expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'de-AT' }));
+        expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ lang }));
+    });
+
+    test('a listed language that would use the network is skipped', async () => {
+        supportsLanguageOnDevice.mockImplementation((tag) => tag !== 'de-AT');
+        await startListening();
+        expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'de-DE' }));
+    });
+
+    test('recognition does not start if on-device support can’t be checked', async () => {
+        supportsLanguageOnDevice.mockImplementation(() => {
+            throw new Error('Cannot find native module');
+        });
+        await startListening();
+        expectEndWithoutStart('unavailable');
     });
 });
 
