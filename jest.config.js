@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
     '@react-navigation',
     '@shopify',
     '@scure',
+    'get-east-asian-width',
     'react-error-boundary',
     'standard-navigation',
 ];
