@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { themed } from '../contexts/palette_context.js';
 import { useAnnouncement } from '../contexts/use_announcement.js';
 import { CORNER, GUTTER, ROW, TARGET } from '../palette.js';
+import Button from './button.js';
 import Icon from './icon.js';
 import Label from './label.js';
 import Touchable from './touchable.js';
 
-/** A standing message. It is either a button itself, with `onPress`, or has `actions` of `{ title, run }`. */
+/** A standing message. It is either a button itself, with `onPress`, or has `actions` of `{ title, run, isMain? }`. */
 export default function Banner({ icon, tone = 'accent', message, detail, actions, onPress }) {
     const styles = useStyles();
     const Frame = onPress ? Touchable : View;
@@ -26,13 +27,17 @@ export default function Banner({ icon, tone = 'accent', message, detail, actions
             </View>
             {actions && (
                 <View style={styles.actions}>
-                    {actions.map(({ title, run }) => (
-                        <Touchable key={title} singleTap style={styles.action} onPress={run}>
-                            <Label type="detail" tone="accent" style={styles.actionTitle}>
-                                {title}
-                            </Label>
-                        </Touchable>
-                    ))}
+                    {actions.map(({ title, run, isMain }) =>
+                        isMain ? (
+                            <Button key={title} title={title} style={styles.mainAction} onPress={run} />
+                        ) : (
+                            <Touchable key={title} singleTap style={styles.action} onPress={run}>
+                                <Label type="detail" tone="accent" style={styles.actionTitle}>
+                                    {title}
+                                </Label>
+                            </Touchable>
+                        ),
+                    )}
                 </View>
             )}
         </Frame>
@@ -43,7 +48,8 @@ const useStyles = themed((palette) => ({
     banner: { marginHorizontal: GUTTER, marginBottom: 8, borderRadius: CORNER.group, backgroundColor: palette.card },
     row: { ...ROW, gap: 12, minHeight: TARGET, paddingHorizontal: 12, paddingVertical: 8 },
     words: { flex: 1 },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginTop: -8 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end' },
     action: { justifyContent: 'center', minHeight: TARGET, paddingHorizontal: 12 },
+    mainAction: { marginHorizontal: 8, marginBottom: 8 },
     actionTitle: { fontWeight: 'bold' },
 }));

@@ -10,6 +10,7 @@ import { useDeviceEvents } from '../contexts/use_device_events.js';
 import EditorPage from './editor/editor_page.js';
 import HistoryPage from './history/history_page.js';
 import HomePage from './home/home_page.js';
+import RecentlyDeletedPage from './recently_deleted/recently_deleted_page.js';
 import SettingsPage from './settings/settings_page.js';
 
 const Stack = createStackNavigator();
@@ -40,6 +41,7 @@ export default function PageStack() {
                         <Stack.Screen name="Editor" component={EditorPage} />
                         <Stack.Screen name="History" component={HistoryPage} />
                         <Stack.Screen name="Settings" component={SettingsPage} />
+                        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedPage} />
                     </Stack.Navigator>
                 </NavigationContainer>
             </OverlayHost>

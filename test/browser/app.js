@@ -139,8 +139,8 @@ export class App {
     storage(entries = []) {
         return this.page.evaluate(async (pairs) => {
             const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-            const database = await done(indexedDB.open('bareleaf'));
-            const store = database.transaction('values', 'readwrite').objectStore('values');
+            const database = await done(indexedDB.open('bareleaf-records'));
+            const store = database.transaction('records', 'readwrite').objectStore('records');
             for (const [key, value] of pairs) store.put(value, key);
             const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
             await new Promise((resolve) => (store.transaction.oncomplete = resolve));

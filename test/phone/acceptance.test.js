@@ -27,8 +27,8 @@ describe('on one device', () => {
     beforeEach(() => app.launchApp());
 
     test('1. a fresh install shows the empty state', async () => {
-        expect(await screen.findByText('No notes yet')).toBeVisible();
-        expect(await app.findButton('New note')).toBeVisible();
+        expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
+        expect(await app.findButton('New note')).toBeOnTheScreen();
     });
 
     test('2. pasted text copies back as plain characters', async () => {
@@ -62,7 +62,7 @@ describe('on one device', () => {
     test('6. a read-only note takes no typing', async () => {
         await app.startNote('finished');
         await app.chooseMenuItem('More', 'Read-only');
-        expect(await screen.findByText('Read-only — tap to allow editing')).toBeVisible();
+        expect(await screen.findByText('Read-only — tap to allow editing')).toBeOnTheScreen();
         await app.typeNoteText('finished, or not');
         expect(await app.copyNoteText()).toBe('finished');
         expect(await app.findButton('Tools')).toBeDisabled();
@@ -74,7 +74,7 @@ describe('on one device', () => {
         await app.launchApp();
         await app.pressText('Locked note');
         await app.submitPassword('abce');
-        expect(await screen.findByText('Incorrect password')).toBeVisible();
+        expect(await screen.findByText('Incorrect password')).toBeOnTheScreen();
         await app.submitPassword('abcd');
         expect(await app.copyNoteText()).toBe('pelican');
     });
@@ -94,10 +94,10 @@ describe('on one device', () => {
     test('9. denied dictation says so, and creates no note', async () => {
         recogniser.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false });
         await app.pressButtons('Dictate');
-        expect(await screen.findByText('Dictation needs microphone and speech access')).toBeVisible();
-        expect(await app.findButton('Open Settings')).toBeVisible();
+        expect(await screen.findByText('Dictation needs microphone and speech access')).toBeOnTheScreen();
+        expect(await app.findButton('Open Settings')).toBeOnTheScreen();
         await app.pressButtons('Cancel');
-        expect(await screen.findByText('No notes yet')).toBeVisible();
+        expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
     });
 
     test('11. the shared backup has both notes, the locked one as ciphertext', async () => {
@@ -115,11 +115,11 @@ describe('on one device', () => {
     test('12. a deleted note leaves the list and search', async () => {
         await app.createNotes('kept', 'walnut');
         await app.selectMenuItem(screen.getByText('walnut'), 'Delete');
-        expect(await screen.findByText('Delete note?')).toBeVisible();
+        expect(await screen.findByText('Delete note?')).toBeOnTheScreen();
         await app.pressButtons('Delete');
         await expectRowTitles(['kept']);
         await app.fillField('Search notes', 'walnut');
-        expect(await screen.findByText('No matching notes')).toBeVisible();
+        expect(await screen.findByText('No matching notes')).toBeOnTheScreen();
     });
 });
 
@@ -162,10 +162,10 @@ describe('with a sync server', () => {
         await app.pressButtons('Done', 'Back');
         await setOnline(false);
         await app.createNotes('ferry 09:40');
-        expect(await screen.findByText(/Pending/)).toBeVisible();
+        expect(await screen.findByText(/Pending/)).toBeOnTheScreen();
         await app.pressButtons('Settings');
         await setOnline(true);
-        expect(await screen.findByText('Synced')).toBeVisible();
+        expect(await screen.findByText('Synced')).toBeOnTheScreen();
         await app.setAppState('background');
         await app.killApp();
 

@@ -13,7 +13,7 @@ TextInput.prototype.setSelection = jest.fn();
 const { setStringAsync } = jest.requireMock('expo-clipboard');
 const { entries: keychainEntries } = jest.requireMock('expo-secure-store');
 const appStateListeners = new Set();
-let activeClock = null;
+let timerController = new AbortController();
 let skippedMs = 0;
 
 AppState.addEventListener.mockImplementation((eventName, listener) => {
@@ -21,27 +21,33 @@ AppState.addEventListener.mockImplementation((eventName, listener) => {
     return { remove: () => appStateListeners.delete(listener) };
 });
 
-/** The clock of one process, whose timers stop firing when the process is killed. */
-function createProcessClock() {
-    const clock = {
+/** The clock of one process, whose timers are cancelled when `signal` aborts. */
+function createProcessClock(signal) {
+    const cancellations = [];
+    signal.addEventListener('abort', () => cancellations.forEach((cancel) => cancel()));
+    return {
         now: () => systemClock.now() + skippedMs,
         elapsed: () => systemClock.elapsed() + skippedMs,
-        after: (delay, task) => systemClock.after(delay, () => clock === activeClock && task()),
+        after(delay, task) {
+            const cancel = systemClock.after(delay, task);
+            if (signal.aborted) cancel();
+            else cancellations.push(cancel);
+            return cancel;
+        },
     };
-    return clock;
 }
 
 /** Moves the clock forward without firing timers, as happens to a suspended app. */
 export const skipTime = (milliseconds) => (skippedMs += milliseconds);
 
 /** Stops the app's timers for the rest of its process. */
-export const suspendTimers = () => (activeClock = null);
+export const suspendTimers = () => timerController.abort();
 
 /** Starts a new process, and returns its root component. */
 export async function launchApp(adapterOverrides) {
     AppState.currentState = 'active';
-    activeClock = createProcessClock();
-    const Root = createApp({ ...adapters, clock: activeClock, ...adapterOverrides });
+    timerController = new AbortController();
+    const Root = createApp({ ...adapters, clock: createProcessClock(timerController.signal), ...adapterOverrides });
     await renderAsync(<Root />);
     return Root;
 }
@@ -137,4 +143,4 @@ export async function expectStored(text) {
 }
 
 beforeEach(eraseDevice);
-afterEach(killApp);
+afterEach(suspendTimers);

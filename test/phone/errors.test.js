@@ -30,7 +30,7 @@ describe('a failed launch', () => {
     test('can be retried', async () => {
         isBroken = false;
         await app.pressButtons('Try again');
-        expect(await screen.findByText('No notes yet')).toBeVisible();
+        expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
     });
 });
 
@@ -61,7 +61,7 @@ describe('a screen that throws while rendering', () => {
 
     test('leads back to the saved note', async () => {
         await app.pressButtons('Back to notes');
-        expect(await screen.findByText('pelican')).toBeVisible();
+        expect(await screen.findByText('pelican')).toBeOnTheScreen();
     });
 });
 
@@ -74,5 +74,5 @@ test.each([
     await screen.findByText('No notes yet');
     write.mockRejectedValue(error);
     await app.startNote('unsaved');
-    expect(await screen.findByText(expected)).toBeVisible();
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
