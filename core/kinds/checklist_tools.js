@@ -165,5 +165,5 @@ const TOOLS_WITHOUT_ITEMS = LINE_TOOLS.map((tool) =>
 
 /** Returns the line tools for a list note with this `text`. */
 export function listLineTools(text) {
-    return countItems(text) > 0 ? TOOLS_WITH_ITEMS : TOOLS_WITHOUT_ITEMS;
+    return text.split('\n').some((line) => readRow(line).isItem) ? TOOLS_WITH_ITEMS : TOOLS_WITHOUT_ITEMS;
 }

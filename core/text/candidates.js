@@ -1,6 +1,7 @@
 // Compiles the start of a query to character classes, so that the engine can skip text without normalising it.
 // The pattern may match more than the query does, and never less.
-import { COMBINING, findClusterEnd, normalizeForSearch, splitClusters } from './normalize.js';
+import { getCharacterAt } from './characters.js';
+import { COMBINING, normalizeForSearch, splitClusters } from './normalize.js';
 
 const MAX_PREFIX_LENGTH = 8;
 
@@ -13,6 +14,10 @@ const VARIANT_BLOCKS = [
     [0x1f100, 0x1f2ff], [0x1fbf0, 0x1fbf9], [0x2f800, 0x2fa1d],
 ];
 
+// Hermes tries a class's ranges one by one, so a letter's variants within one of these become a single range.
+// prettier-ignore
+const RARE_BLOCKS = [[0x100, 0x2ff], [0x1d00, 0x2fff], [0x3200, 0x33ff], [0xa640, 0xabff], [0xd800, 0xffff]];
+
 // What can stand between two letters of a match: COMBINING characters and their compatibility forms, vowel points,
 // invisible characters, and surrogates.
 const FILLER =
@@ -20,8 +25,8 @@ const FILLER =
     String.raw`\xAD\u05C4-\u05C7\u0610-\u061C\u0640\u0730-\u074A\u115F\u17B4\u17B5\u180B-\u180F\u200B-\u200F` +
     String.raw`\u202A-\u202E\u2060-\u206F\u3131-\u318E\uD800-\uDFFF\uFCF2-\uFCF4\uFE70-\uFE7F\uFEFF\uFFA0-\uFFF8]`;
 
-/** Maps a base letter to the characters that normalise to it alone (`single`), or to it among others (`multiple`). */
-let variantsByBase = null;
+/** Maps a base letter, and a pair of adjacent ones, to the characters whose normalised form has it. */
+let variantTable = null;
 
 function buildVariantTable() {
     const characters = [];
@@ -31,12 +36,14 @@ function buildVariantTable() {
     // One call for all characters, because on Android each normalisation is a call into Java.
     const normalizedForms = normalizeForSearch(characters.join('\n'), 'base').split('\n');
     const table = new Map();
+    const addVariant = (key, character) => table.get(key)?.push(character) ?? table.set(key, [character]);
     normalizedForms.forEach((normalized, index) => {
         if (normalized === characters[index]) return;
-        const isMultiple = findClusterEnd(normalized, 0) < normalized.length;
-        for (const base of normalized) {
-            if (!table.has(base)) table.set(base, { single: [], multiple: [] });
-            table.get(base)[isMultiple ? 'multiple' : 'single'].push(characters[index]);
+        let previousBase = '';
+        for (const [base] of splitClusters(normalized)) {
+            addVariant(base, characters[index]);
+            if (previousBase) addVariant(previousBase + base, characters[index]);
+            previousBase = base;
         }
     });
     return table;
@@ -44,29 +51,34 @@ function buildVariantTable() {
 
 const escapeCode = (code) => `\\u${code.toString(16).padStart(4, '0')}`;
 
-/** Returns a class that has the first UTF-16 unit of each of `characters`. */
-function createClass(characters) {
+const shareRareBlock = (low, high) => RARE_BLOCKS.some(([first, last]) => low >= first && high <= last);
+
+/** Returns a class with the first UTF-16 unit of each of `characters`, and the gaps for which `canBridge(low, high)`. */
+function createClass(characters, canBridge) {
     const ranges = [];
     for (const code of characters.map((character) => character.charCodeAt(0)).sort((a, b) => a - b)) {
         const range = ranges.at(-1);
-        if (range && code - range.last <= 1) range.last = code;
+        if (range && (code - range.last <= 1 || canBridge?.(range.last, code))) range.last = code;
         else ranges.push({ first: code, last: code });
     }
     return `[${ranges.map(({ first, last }) => `${escapeCode(first)}-${escapeCode(last)}`).join('')}]`;
 }
 
+const getBaseLetter = (cluster) => getCharacterAt(normalizeForSearch(cluster, 'base') || cluster, 0);
+
 function compileClusters([cluster, ...rest]) {
-    const [base = cluster] = normalizeForSearch(cluster, 'base');
-    const { single = [], multiple = [] } = variantsByBase.get(base) ?? {};
-    const letterClass = createClass([cluster, cluster.normalize('NFC'), base, ...single, ...multiple]);
+    const base = getBaseLetter(cluster);
+    const variants = [cluster, cluster.normalize('NFC'), base, ...(variantTable.get(base) ?? [])];
+    const letterClass = createClass(variants, shareRareBlock);
     if (rest.length === 0) return letterClass;
-    // The pattern accepts, without reading on, a filler or a character such as ß or ﬁ that covers several letters.
-    const afterMultiple = multiple.length > 0 ? `|(?<=${createClass(multiple)})` : '';
-    return `${letterClass}(?:${compileClusters(rest)}|${FILLER}${afterMultiple})`;
+    // The pattern accepts, without reading on, a filler or a character such as ß or ﬁ that has the next letter too.
+    const ligatures = variantTable.get(base + getBaseLetter(rest[0]));
+    const afterLigature = ligatures ? `|(?<=${createClass(ligatures)})` : '';
+    return `${letterClass}(?:${compileClusters(rest)}|${FILLER}${afterLigature})`;
 }
 
 /** Returns a global pattern that matches wherever text that normalises to `needle` can start. */
 export function compileCandidatePattern(needle) {
-    variantsByBase ??= buildVariantTable();
+    variantTable ??= buildVariantTable();
     return new RegExp(compileClusters(splitClusters(needle).slice(0, MAX_PREFIX_LENGTH)), 'g');
 }

@@ -31,7 +31,7 @@ function getGroupClass(separator) {
 function compileNumberPattern(locale) {
     // Hermes on iOS has no `formatToParts`.
     const sample = toAsciiDigits(new Intl.NumberFormat(locale).format(1234567.5));
-    const [, innerGroup, groupSeparator, decimalSeparator] = /(\d+)(\D?)567(\D)5/.exec(sample);
+    const [, innerGroup = '234', groupSeparator = ',', decimalSeparator = '.'] = /(\d+)(\D)567(\D)5/.exec(sample) ?? [];
     const group = getGroupClass(groupSeparator);
     const grouped = String.raw`[1-9]\d{0,2}(?:${group}\d{${Math.min(innerGroup.length, 3)},3}){0,9}${group}\d{3}(?!\d)`;
     const pointGroupGuard = groupSeparator === '.' ? String.raw`(?!${grouped}(?!\.\d))` : '';
@@ -69,6 +69,7 @@ export function createSorter({ locale, direction }) {
     }
 
     function compareEntries(first, second) {
+        if (first.key === second.key) return 0;
         const order = compare(first.prefix, second.prefix);
         const isTruncated = first.key.length > KEY_PREFIX_LENGTH || second.key.length > KEY_PREFIX_LENGTH;
         return direction * (order === 0 && isTruncated ? compare(first.key, second.key) : order);

@@ -40,8 +40,9 @@ test('the matcher agrees with normalising the whole text', () => {
 test('every code point is found by its normalised form, between other letters', () => {
     const missed = listAllCharacters().filter((character) => {
         const text = `q${character}q`;
-        const query = normalizeQuery(text);
-        return query !== text && createMatcher(query)(text) === null;
+        const isFound = (sensitivity) =>
+            createMatcher(normalizeQuery(text, sensitivity), { sensitivity })(text) !== null;
+        return normalizeQuery(text) !== text && !(isFound('base') && isFound('variant'));
     });
     assert.deepEqual(
         missed.map((character) => character.codePointAt(0).toString(16)),
