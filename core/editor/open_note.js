@@ -1,19 +1,22 @@
 import { UserFacingError } from '../errors.js';
 import { KINDS } from '../kinds/kinds.js';
 import { Observable } from '../observable.js';
-import { caretAt, findChange } from '../text/change.js';
+import { caretAt, clampOffset, findChange } from '../text/change.js';
+import { cleanChange } from '../text/paste.js';
 import { insertSpoken } from '../text/spoken.js';
 import { planTool } from '../text/tools.js';
 import { TextBuffer } from './text_buffer.js';
-import { readFieldChange } from './typing.js';
+import { diffFieldText, planTypedChange } from './typing.js';
+import { isLongText } from './window_bounds.js';
+
+// In UTF-16 units: about two rows of text.
+const MAX_REPLAY_DISTANCE = 80;
 
 /**
  * One opening of one note. Every change to its text goes through `edit`, and saving is left to its NotePersistence.
  * After a change of text it emits `{ change, previousText }`, and otherwise nothing.
  */
 export class OpenNote extends Observable {
-    /** Rises whenever the text field must be told where the selection is. */
-    placements = 0;
     /** Null while it is open, then why it closed: 'left', 'relocked', 'deleted' or 'damaged'. */
     closed = null;
     /** Returns the change that inserts dictated words. A view without a visible caret replaces it while it is shown. */
@@ -21,6 +24,7 @@ export class OpenNote extends Observable {
     #locale;
     #persistence;
     #inputCommitters = new Set();
+    #isRevealRequested = false;
 
     constructor(text, { clock, locale }, createPersistence) {
         super();
@@ -36,6 +40,8 @@ export class OpenNote extends Observable {
         });
         this.id = this.#persistence.note.id;
         this.createdAt = this.#persistence.note.createdAt;
+        const { caret = isLongText(text) ? 0 : text.length } = this.viewState;
+        this.buffer.selection = caretAt(clampOffset(text, caret));
     }
 
     get text() {
@@ -87,30 +93,45 @@ export class OpenNote extends Observable {
         this.#persistence.setViewState(changes);
     }
 
+    get wrapsLines() {
+        return this.viewState.wrapLines ?? true;
+    }
+
+    setWrapLines(wrapLines) {
+        this.setViewState({ wrapLines });
+        this.emit();
+    }
+
     /**
      * Makes a `{ from, to, insert }`, if there is one, or throws a UserFacingError. With `options.reason`, the text
-     * before it is kept as a version. The other options are those of `TextBuffer.apply`.
+     * before it is kept as a version, and the view keeps its position. Otherwise the view scrolls to the selection,
+     * unless `options.reveal` is false. The other options are those of `TextBuffer.apply`.
      */
     edit(change, options = {}) {
         if (!change || this.closed) return;
         const previousText = this.text;
-        try {
-            if (this.flags.readOnly) throw new UserFacingError('read-only', 'This note is read-only');
-            this.buffer.apply(change, options);
-        } catch (error) {
-            this.placements++;
-            this.emit();
-            throw error;
-        }
+        if (this.flags.readOnly) throw new UserFacingError('read-only', 'This note is read-only');
+        this.buffer.apply(change, options);
         this.#persistence.recordEdit({ previousText, change, reason: options.reason });
-        if (options.result === undefined) this.placements++;
+        this.#isRevealRequested = options.reveal ?? !options.reason;
         this.emit({ change, previousText });
     }
 
-    /** Takes what the text field now holds. */
+    /** Takes the new text and caret of a field that holds the whole note. */
     type(fieldText, caret) {
-        const typed = readFieldChange(this, fieldText, caret);
-        if (typed) this.edit(typed.change, { ...typed, result: typed.exact ? fieldText : undefined });
+        const change = diffFieldText(this, fieldText, caret);
+        if (change) this.typeChange(change);
+    }
+
+    /** Makes a change that the writer typed or pasted. `fieldSelection` is the field's selection after it. */
+    typeChange(fieldChange, fieldSelection) {
+        const { change, ...options } = planTypedChange(this, fieldChange, fieldSelection);
+        this.edit(change, { ...options, reveal: false });
+    }
+
+    /** Replaces the selection with `insert`, cleaned as a paste. */
+    replaceSelection(insert) {
+        this.edit(cleanChange(this.text, { from: this.selection.start, to: this.selection.end, insert }));
     }
 
     select({ start, end }) {
@@ -123,16 +144,25 @@ export class OpenNote extends Observable {
 
     /** Selects a range, and asks the text view to show it. */
     revealSelection(selection) {
+        this.#isRevealRequested = true;
         this.select(selection);
-        this.placements++;
         this.emit();
     }
 
+    /** Returns whether the selection must be scrolled into view, and clears that request. */
+    takeRevealRequest() {
+        const isRequested = this.#isRevealRequested;
+        this.#isRevealRequested = false;
+        return isRequested;
+    }
+
     undo() {
+        this.commitInput();
         if (!this.flags.readOnly) this.#replay(this.buffer.history.undo());
     }
 
     redo() {
+        this.commitInput();
         if (!this.flags.readOnly) this.#replay(this.buffer.history.redo());
     }
 
@@ -191,14 +221,17 @@ export class OpenNote extends Observable {
     }
 
     #replay(step) {
-        if (step) this.edit(step.change, { selection: step.selection, replayed: true });
+        if (!step) return;
+        const { change, selection } = step;
+        // The view follows the selection, so a selection away from the change moves to it.
+        const distance = Math.max(change.from - selection.end, selection.start - change.from - change.insert.length);
+        const isNearChange = distance <= MAX_REPLAY_DISTANCE;
+        this.edit(change, { selection: isNearChange ? selection : caretAt(change.from), replayed: true });
     }
 
     #applyRemoteText(text) {
         const previousText = this.text;
         const change = this.buffer.replace(text);
-        if (!change) return;
-        this.placements++;
-        this.emit({ change, previousText });
+        if (change) this.emit({ change, previousText });
     }
 }

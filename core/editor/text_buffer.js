@@ -32,9 +32,8 @@ export class TextBuffer {
      *   before         the selection that Undo brings back
      *   typing         it may join a burst of typing
      *   replayed       it comes from the undo history
-     *   result         the text after it, where the caller already has that
      */
-    apply(change, { selection, before = this.selection, typing, replayed, result }) {
+    apply(change, { selection, before = this.selection, typing, replayed }) {
         const counts = remeasure(this.counts, this.text, change);
         if (counts.bytes > CAP_BYTES && counts.bytes > this.counts.bytes && !replayed) throw createTooLargeError();
         const after = selection ?? caretAt(change.from + change.insert.length);
@@ -43,7 +42,7 @@ export class TextBuffer {
             const typedAt = typing ? this.#clock.elapsed() : null;
             this.history.record(this.text, change, { before, after, typedAt });
         }
-        Object.assign(this, { text: result ?? applyChange(this.text, change), counts, selection: after });
+        Object.assign(this, { text: applyChange(this.text, change), counts, selection: after });
     }
 
     /** Takes another device's text in place of this one, keeping the caret. Returns the change, or null. */

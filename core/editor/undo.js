@@ -1,7 +1,9 @@
 import { applyChange } from '../text/change.js';
 import { detach } from '../text/characters.js';
 
-const MOST_STEPS = 300;
+const MAX_STEPS = 300;
+/** The budget for the steps' text, at two bytes a UTF-16 unit. It holds six whole-note changes at the size cap. */
+export const MAX_UNDO_BYTES = 24 * 1024 * 1024;
 const BURST_GAP_MS = 1000;
 
 /**
@@ -39,7 +41,7 @@ export class UndoHistory {
             });
         } else {
             this.#done.push({ from, removed: detach(text.slice(from, to)), inserted: detach(insert), before, after });
-            if (this.#done.length > MOST_STEPS) this.#done.shift();
+            this.#dropOldestSteps();
         }
         this.#undone = [];
         this.#typedAt = typedAt;
@@ -64,6 +66,13 @@ export class UndoHistory {
         return step && { change: swap(step.from, step.removed, step.inserted), selection: step.after };
     }
 
+    #dropOldestSteps() {
+        let byteCount = this.#done.reduce((sum, step) => sum + getStepBytes(step), 0);
+        while (this.#done.length > MAX_STEPS || (byteCount > MAX_UNDO_BYTES && this.#done.length > 1)) {
+            byteCount -= getStepBytes(this.#done.shift());
+        }
+    }
+
     #move(source, target) {
         this.endBurst();
         if (source.length === 0) return null;
@@ -71,5 +80,7 @@ export class UndoHistory {
         return target.at(-1);
     }
 }
+
+const getStepBytes = ({ removed, inserted }) => 2 * (removed.length + inserted.length);
 
 const swap = (from, old, insert) => ({ from, to: from + old.length, insert });

@@ -3,6 +3,18 @@ import { splitsPair } from './characters.js';
 
 export const caretAt = (offset) => ({ start: offset, end: offset });
 
+export const isSameRange = (a, b) => a.start === b.start && a.end === b.end;
+
+export const shiftRange = ({ start, end }, distance) => ({ start: start + distance, end: end + distance });
+
+export const shiftChange = ({ from, to, insert }, distance) => ({ from: from + distance, to: to + distance, insert });
+
+/** Returns the nearest offset to `offset` that is in `text` and does not split a surrogate pair. */
+export function clampOffset(text, offset) {
+    const clamped = Math.max(0, Math.min(Math.round(offset), text.length));
+    return splitsPair(text, clamped) ? clamped + 1 : clamped;
+}
+
 export function applyChange(text, { from, to, insert }) {
     return text.slice(0, from) + insert + text.slice(to);
 }

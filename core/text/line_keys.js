@@ -1,5 +1,5 @@
 // The key row. Each takes a text and a selection, and gives `{ change?, selection }` or null.
-import { caretAt, replaceRange } from './change.js';
+import { caretAt, clampOffset, replaceRange } from './change.js';
 import { lineEnd, lineStart, wholeLines } from './lines.js';
 
 // An approximate grapheme cluster, since Hermes has no Intl.Segmenter: a flag, or a code point and what attaches to it.
@@ -7,9 +7,15 @@ const GRAPHEME =
     /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic}?)*/gu;
 const GRAPHEME_SEARCH_LENGTH = 256;
 
+/** Returns the start of the grapheme that holds the UTF-16 unit at `offset`. */
+export function findGraphemeStart(text, offset) {
+    const end = clampOffset(text, offset + 1);
+    const graphemes = text.slice(Math.max(0, end - GRAPHEME_SEARCH_LENGTH), end).match(GRAPHEME);
+    return clampOffset(text, end - graphemes.at(-1).length);
+}
+
 export function moveCaretLeft(text, { start, end }) {
-    const graphemes = text.slice(Math.max(0, start - GRAPHEME_SEARCH_LENGTH), start).match(GRAPHEME);
-    return { selection: caretAt(start === end && graphemes ? start - graphemes.at(-1).length : start) };
+    return { selection: caretAt(start === end && start > 0 ? findGraphemeStart(text, start - 1) : start) };
 }
 
 export function moveCaretRight(text, { start, end }) {

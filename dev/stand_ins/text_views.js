@@ -15,6 +15,15 @@ export const textViews = {
     },
 };
 
+// A native multiline field grows with its text, a native scroll view does not anchor its content, and native text
+// takes its direction paragraph by paragraph.
+const style = document.createElement('style');
+style.textContent = `
+    ${NOTE_FIELD} { field-sizing: content; overflow: hidden; }
+    [data-testid=note-scroll] { overflow-anchor: none; }
+    [data-testid=note-scroll] div[dir] { unicode-bidi: plaintext; }`;
+document.head.append(style);
+
 // On a phone, a tap on a button leaves the focus in the text field.
 document.addEventListener('mousedown', (event) => {
     if (document.activeElement.matches(NOTE_FIELD) && event.target.closest(EDIT_BUTTONS)) event.preventDefault();

@@ -4,12 +4,14 @@ import Banner from '../../components/banner.js';
 import LockCover from '../../components/lock_cover.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
+import { isLongText } from '../../core/editor/window_bounds.js';
 import { KIND_VIEWS } from '../kind_views.js';
 import CounterLine from './counter_line.js';
 import FindView from './find/find_view.js';
 import KeyRow from './key_row.js';
 import MergeNotice from './merge_notice.js';
 import MoreMenu from './more_menu.js';
+import SelectionBar from './selection_bar.js';
 import { TextViewContext } from './text_view_context.js';
 import Toolbar from './toolbar.js';
 import TopBar from './top_bar.js';
@@ -23,11 +25,13 @@ export default function EditorPage({ route }) {
     const [note] = useState(() => sessions.get(route.params.id));
     const [isFinding, setFinding] = useState(false);
     const [isTyping, setTyping] = useState(false);
+    const [selectionMark, setSelectionMark] = useState(null);
     const textViewRef = useRef(null);
     const textViewContext = useMemo(() => ({ textViewRef, setTyping }), []);
     const view = KIND_VIEWS[useObserved(note, ({ flags }) => flags.kind)];
     const showsText = useObserved(note, () => view.showsText?.(note) ?? true);
     const readOnly = useObserved(note, ({ flags }) => flags.readOnly ?? false);
+    const isLong = useObserved(note, ({ text }) => isLongText(text));
     const isKeyboardVisible = useObserved(keyboard, ({ isVisible }) => isVisible);
     const shared = { note, actions, readOnly };
     const toolbarActions = useToolbarActions(shared);
@@ -57,7 +61,9 @@ export default function EditorPage({ route }) {
                     view={view}
                     showsText={showsText && !isFinding}
                     toolbarItems={isKeyboardVisible ? Object.values(otherToolbarActions) : []}
+                    isLong={isLong}
                     onFind={openFind}
+                    onSelectLines={() => setSelectionMark(note.selection)}
                 />
             </TopBar>
             {!isFinding && <CounterLine {...shared} view={view} showsText={showsText} />}
@@ -82,6 +88,9 @@ export default function EditorPage({ route }) {
                     </View>
                 )}
             </View>
+            {isLong && showsText && !isFinding && (
+                <SelectionBar note={note} readOnly={readOnly} mark={selectionMark} onMarkChange={setSelectionMark} />
+            )}
             {(isKeyboardVisible || hasTextKeys) && !isFinding && (
                 <KeyRow note={note} hasTextKeys={hasTextKeys} toolsAction={isKeyboardVisible && !readOnly && tools} />
             )}

@@ -1,23 +1,15 @@
-import { use, useEffect } from 'react';
-import { Platform } from 'react-native';
-import NoteField from './note_field.js';
-import SelectableText from './selectable_text.js';
-import { TextViewContext } from './text_view_context.js';
+import { useWindowDimensions } from 'react-native';
+import { usePalette } from '../../contexts/palette_context.js';
+import { useObserved, usePreference } from '../../contexts/services_context.js';
+import TextView from './text_view/text_view.js';
 
+/** A note as text. */
 export default function TextBody({ note, readOnly, fieldProps }) {
-    const { textViewRef, setTyping } = use(TextViewContext);
-    useEffect(() => () => setTyping(false), [setTyping]);
-
-    // Android can't select in a field that isn't editable, and iOS copies selectable Text as rich text.
-    if (readOnly && Platform.OS === 'android') return <SelectableText note={note} />;
-    return (
-        <NoteField
-            {...fieldProps}
-            field={textViewRef}
-            note={note}
-            readOnly={readOnly}
-            onFocus={() => setTyping(true)}
-            onBlur={() => setTyping(false)}
-        />
-    );
+    const wrapLines = useObserved(note, () => note.wrapsLines);
+    const fontSize = usePreference('fontSize') * useWindowDimensions().fontScale;
+    const { scheme } = usePalette();
+    // When its text style changes, a native field goes back to its `text` prop, which typing leaves stale. So the view
+    // starts again, at the stored position.
+    const key = [wrapLines, fontSize, scheme].join();
+    return <TextView key={key} note={note} readOnly={readOnly} wrapLines={wrapLines} fieldProps={fieldProps} />;
 }
