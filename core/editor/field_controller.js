@@ -26,7 +26,7 @@ export class FieldController extends Observable {
     #note;
     #clock;
     /** The active field's selection, in note offsets. */
-    #fieldSelection;
+    #fieldSelection = caretAt(0);
     #isFromField = false;
     /** Whether the field's last selection may be a passing one, around which the window must not move. */
     #isSelectionProvisional = false;
@@ -38,12 +38,11 @@ export class FieldController extends Observable {
         super();
         this.#note = note;
         this.#clock = clock;
-        this.#fieldSelection = caretAt(note.selection.start);
         const selection = this.#projectSelection();
+        this.#fieldSelection = selection;
         const noRange = { start: Infinity, end: -Infinity };
         const range = fitWindow(note.text, noRange, selection, { minContextLength: MIN_CONTEXT_LENGTH, columnCount });
-        this.windows = new WindowSet(note, range, columnCount);
-        this.windows.active.show(note.text, selection);
+        this.windows = new WindowSet(note, { ...range, selection }, columnCount);
     }
 
     /** Whether the system draws the note's selection. It does so only in a focused field that holds all of it. */
@@ -148,7 +147,8 @@ export class FieldController extends Observable {
         const { windows } = this;
         const { active, columnCount } = windows;
         if (change) windows.mapRanges(change);
-        const selection = (this.#fieldSelection = this.#projectSelection());
+        const selection = this.#projectSelection();
+        this.#fieldSelection = selection;
         const minContextLength = this.#getMinContextLength(selection);
         const isPinned = minContextLength === null;
         windows.moveActive(isPinned ? active : fitWindow(text, active, selection, { minContextLength, columnCount }));

@@ -4,11 +4,18 @@ import { diffFieldText, MAX_COMPOSITION_LENGTH } from './typing.js';
 const MAX_SUPERSEDED_STATES = 32;
 const MAX_DISTANCE_COST = 50;
 
-/** Returns how unlikely it is that a field with `selection` made `change`. A keystroke at the caret costs 1. */
+/**
+ * Returns how unlikely it is that a field with `selection` made `change`. A keystroke at the caret costs 1. All pastes
+ * cost the same, or a repeated one would pass for a shorter one in the state that still held the first.
+ */
 function getChangeCost({ start, end }, { from, to, insert }) {
     const removedInSelection = Math.max(0, Math.min(to, end) - Math.max(from, start));
     const distance = Math.max(0, from - end, start - to);
-    return insert.length + (to - from - removedInSelection) + Math.min(distance, MAX_DISTANCE_COST);
+    return (
+        Math.min(insert.length, MAX_COMPOSITION_LENGTH) +
+        (to - from - removedInSelection) +
+        Math.min(distance, MAX_DISTANCE_COST)
+    );
 }
 
 /** Maps `change` over `missedChange`, which the field never showed. If they overlap, it only inserts, at `caret`. */
@@ -38,7 +45,7 @@ export class FieldWindow {
     /** Whether the field must hold `writtenText`. It is false once the writer has typed. */
     isControlled = true;
     /** The selection last written to the field, as a new object for each write, or null. */
-    writtenSelection = null;
+    writtenSelection;
     /** The writer's last change, in field offsets, while an input method may still be composing it. Otherwise null. */
     composingChange = null;
     #state;
@@ -47,13 +54,19 @@ export class FieldWindow {
     #isTextWritePending = false;
     #needsEcho = false;
 
-    constructor(key, noteText, { start, end }) {
+    /** `selection` is in note offsets. Without one, a new native field has its caret at the end. */
+    constructor(key, noteText, { start, end, selection }) {
         this.key = key;
         this.start = start;
         this.end = end;
         this.writtenText = noteText.slice(start, end);
-        // A new native field has its caret at the end.
-        this.#state = { text: this.writtenText, selection: caretAt(end - start), start, noteText };
+        this.writtenSelection = selection ? shiftRange(selection, -start) : null;
+        this.#state = {
+            text: this.writtenText,
+            selection: this.writtenSelection ?? caretAt(end - start),
+            start,
+            noteText,
+        };
     }
 
     get text() {
