@@ -5,17 +5,14 @@ const MAX_SUPERSEDED_STATES = 32;
 const MAX_DISTANCE_COST = 50;
 
 /**
- * Returns how unlikely it is that a field with `selection` made `change`. A keystroke at the caret costs 1. All pastes
- * cost the same, or a repeated one would pass for a shorter one in the state that still held the first.
+ * Returns how unlikely it is that a field with `selection` made `change`. A keystroke at the caret costs 1, and so does
+ * pasting `previousInsert` again. A paste's length says nothing, so all other pastes cost the same.
  */
-function getChangeCost({ start, end }, { from, to, insert }) {
+function getChangeCost({ start, end }, { from, to, insert }, previousInsert) {
+    const insertCost = Math.min(insert.length, insert === previousInsert ? 1 : MAX_COMPOSITION_LENGTH);
     const removedInSelection = Math.max(0, Math.min(to, end) - Math.max(from, start));
     const distance = Math.max(0, from - end, start - to);
-    return (
-        Math.min(insert.length, MAX_COMPOSITION_LENGTH) +
-        (to - from - removedInSelection) +
-        Math.min(distance, MAX_DISTANCE_COST)
-    );
+    return insertCost + (to - from - removedInSelection) + Math.min(distance, MAX_DISTANCE_COST);
 }
 
 /** Maps `change` over `missedChange`, which the field never showed. If they overlap, it only inserts, at `caret`. */
@@ -51,6 +48,7 @@ export class FieldWindow {
     #state;
     #supersededStates = [];
     #lastEventCount = -1;
+    #lastInsert = '';
     #isTextWritePending = false;
     #needsEcho = false;
 
@@ -131,6 +129,7 @@ export class FieldWindow {
 
         this.#state = { text, selection: fieldSelection, start: state.start, noteText, typedChange: change };
         this.#supersededStates = [];
+        this.#lastInsert = change.insert;
         this.#needsEcho ||= isLate;
         this.isControlled = false;
         this.composingChange = isInWord && fieldChange.insert.length <= MAX_COMPOSITION_LENGTH ? fieldChange : null;
@@ -172,7 +171,11 @@ export class FieldWindow {
     #findBaseState(text, caret, mayBeLate) {
         const matches = [this.#state, ...(mayBeLate ? this.#supersededStates : [])].map((state) => {
             const change = diffFieldText(state, text, caret);
-            const cost = getChangeCost(state.selection, change ?? { from: caret, to: caret, insert: '' });
+            const cost = getChangeCost(
+                state.selection,
+                change ?? { from: caret, to: caret, insert: '' },
+                this.#lastInsert,
+            );
             return { state, change, cost };
         });
         return matches.reduce((best, match) => (match.change && match.cost < best.cost ? match : best));

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/banner.js';
+import Layer from '../../components/layer.js';
 import LockCover from '../../components/lock_cover.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
@@ -29,7 +30,7 @@ export default function EditorPage({ route }) {
     const textViewRef = useRef(null);
     const textViewContext = useMemo(() => ({ textViewRef, setTyping }), []);
     const view = KIND_VIEWS[useObserved(note, ({ flags }) => flags.kind)];
-    const showsText = useObserved(note, () => view.showsText?.(note) ?? true);
+    const showsText = useObserved(note, view.showsText);
     const readOnly = useObserved(note, ({ flags }) => flags.readOnly ?? false);
     const isLong = useObserved(note, ({ text }) => isLongText(text));
     const isKeyboardVisible = useObserved(keyboard, ({ isVisible }) => isVisible);
@@ -77,11 +78,11 @@ export default function EditorPage({ route }) {
             )}
             <MergeNotice note={note} />
             <View style={styles.body}>
-                <View collapsable={false} aria-hidden={isFinding} style={[styles.body, isFinding && styles.covered]}>
+                <Layer isCovered={isFinding} style={[styles.body, isFinding && styles.covered]}>
                     <TextViewContext value={textViewContext}>
                         <Body {...shared} fieldProps={fieldProps} />
                     </TextViewContext>
-                </View>
+                </Layer>
                 {isFinding && (
                     <View style={StyleSheet.absoluteFill}>
                         <FindView {...shared} onClose={() => setFinding(false)} />

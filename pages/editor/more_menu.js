@@ -44,7 +44,7 @@ export default function MoreMenu({
         { title: 'Wrap lines', checked: wrapsLines, run: () => note.setWrapLines(!wrapsLines) },
     ].filter(Boolean);
     const items = [
-        ...(readOnly ? [] : view.menu(note, { ...services, services, present })),
+        ...(readOnly ? [] : view.menu(note, { services, present })),
         { title: 'Find', run: onFind },
         ...(showsText ? textItems : []),
         ...toolbarItems.filter(({ disabled }) => !disabled),
