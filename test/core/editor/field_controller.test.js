@@ -67,6 +67,8 @@ async function playBursts(field, bursts) {
             const from = Math.max(0, caret - before);
             text = applyChange(text, { from, to: caret + after, insert });
             caret = from + insert.length;
+            // Keys follow a paste at any speed, but one event never spans two pastes.
+            if (insert === PASTED_TEXT) while (field.events.length > 0) field.deliverEvent();
             field.edit(insert, { before, after });
             for (const step of deliveries[index % deliveries.length]) deliver(field, step);
             if (index % MAX_UNDELIVERED_EDITS === MAX_UNDELIVERED_EDITS - 1) field.deliverAll();
