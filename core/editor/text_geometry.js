@@ -62,10 +62,10 @@ export class TextGeometry {
      * Returns `{ rowTop }`, the distance from the top of `window` to the row that holds `offset`. A field cannot
      * report that, so it is an estimate until the view has measured the accompanying `probeText`.
      */
-    locateRow(window, offset) {
+    locateRow(window, offset, height = this.getHeight(window)) {
         const { text, start, end } = window;
         if (offset <= start) return { rowTop: 0 };
-        const lastRowTop = this.getHeight(window) - this.rowHeight;
+        const lastRowTop = height - this.rowHeight;
         if (offset >= end) return { rowTop: lastRowTop };
         const index = offset - start;
         // The rest of the word decides where it wraps. The zero-width space keeps an empty last row.
@@ -75,9 +75,9 @@ export class TextGeometry {
         return { rowTop: (lastRowTop * index) / text.length, probeText };
     }
 
-    /** Records the height of a `probeText`. The previous one is kept too, since one layout can need two. */
+    /** Records the height of a `probeText`. The two before it are kept, since one layout can need three. */
     setProbeHeight(probeText, height = this.#estimateTextHeight(probeText)) {
-        this.#prefixHeights = new Map([...[...this.#prefixHeights].slice(-1), [probeText, height]]);
+        this.#prefixHeights = new Map([...[...this.#prefixHeights].slice(-2), [probeText, height]]);
     }
 
     /** Returns the estimated distance from the start of its line to `offset`, when lines are not wrapped. */

@@ -3,7 +3,7 @@ import { caretAt, carrySelection, clampOffset } from '../text/change.js';
 import { FieldController } from './field_controller.js';
 import { ScrollPosition } from './scroll_position.js';
 import { TextGeometry } from './text_geometry.js';
-import { chooseAnchor, estimateOffsetAt, layOutWindows } from './window_layout.js';
+import { captureRowAt, chooseAnchor, findPlacement, layOutWindows, trackRow } from './window_layout.js';
 
 /** How far beyond the visible area text is drawn, in points. */
 const OVERSCAN = 600;
@@ -23,11 +23,15 @@ export class TextViewport extends Observable {
     isFollowingCaret = false;
     #note;
     #height;
-    /** The `{ offset, y }` of a row that holds still while the text around it is laid out. */
+    /**
+     * The `{ offset, y }` of a row that holds still while the text around it is laid out. With a `formerRow`, `y` is
+     * the top of that row's former window, and the row's distance from it has yet to be added.
+     */
     #anchor;
     /** The `{ offset, isJump, maxY }` to bring into view, or null. It lapses if its row is above the view or below `maxY`. */
     #revealTarget = null;
-    #topOffset = 0;
+    /** The row at the top of the view in the last measured layout, from `captureRowAt`, or null. */
+    #topRow = null;
     #hasMoved = false;
 
     /** `metrics` is `{ width, height, rowHeight, columnWidth, wrapLines }`. */
@@ -90,7 +94,7 @@ export class TextViewport extends Observable {
 
     #resize({ width, height }) {
         if (Math.abs(width - this.geometry.width) >= 1) {
-            this.#anchor = { offset: this.#topOffset, y: this.scrollY.value };
+            if (this.#topRow) this.#anchor = { offset: this.#topRow.offset, y: this.scrollY.value };
             this.geometry.setWidth(width);
             this.fields.windows.columnCount = this.geometry.columnCount;
         }
@@ -117,23 +121,22 @@ export class TextViewport extends Observable {
             this.isFollowingCaret = isFromField;
             this.#hasMoved = true;
         }
-        if (change) this.#mapAnchor(change, isFromField);
+        if (change) this.#revealTarget = null;
+        this.#mapAnchor(change, isFromField);
         if (note.takeRevealRequest()) this.#startReveal(note.selection.start);
         else if (change && isFromField && !this.#isNearView(note.selection.end)) this.#startReveal(note.selection.end);
         this.#update();
     }
 
+    /** Text that is added, removed or redrawn above the view must not move what is shown. */
     #mapAnchor(change, isFromField) {
-        const offset = carrySelection(caretAt(this.#anchor.offset), change).start;
-        const { window, bottom } = this.layout.placements.find((placement) => placement.bottom > this.#anchor.y) ?? {};
-        const isBetweenAnchorAndView = !isFromField && change.from >= offset && change.to < this.#topOffset;
-        // Text added or removed above the view must not move what is shown, so the window's last row holds still.
-        if (isBetweenAnchorAndView && this.fields.windows.all.includes(window)) {
-            this.#anchor = { offset: window.end, y: bottom - this.geometry.rowHeight };
-        } else {
-            this.#anchor = { offset, y: this.#anchor.y };
-        }
-        this.#revealTarget = null;
+        if (change) this.#anchor.offset = carrySelection(caretAt(this.#anchor.offset), change).start;
+        const row = this.#topRow;
+        const isAboveView = change && !isFromField && change.from < row?.offset;
+        if (!isAboveView && row?.window.start === row?.start) return;
+        this.#topRow = null;
+        const offset = trackRow(row, this.#note.text, change);
+        if (offset !== null) this.#anchor = { offset, y: row.top, formerRow: row };
     }
 
     /** Whether `offset` is in a window that is at least partly visible. */
@@ -161,8 +164,7 @@ export class TextViewport extends Observable {
         const { offset, isJump, maxY } = this.#revealTarget;
         const { geometry } = this;
         const { rowHeight } = geometry;
-        const { placements } = this.layout;
-        const { window, top } = placements.findLast((placement) => placement.window.start <= offset) ?? placements[0];
+        const { window, top } = findPlacement(this.layout, offset);
         const { rowTop, probeText } = geometry.locateRow(window, offset);
         this.probeText = probeText;
         if (probeText) return;
@@ -207,24 +209,26 @@ export class TextViewport extends Observable {
     #layOut() {
         const { geometry } = this;
         const { windows } = this.fields;
-        const { offset, y } = this.#anchor;
+        const { offset, y, formerRow } = this.#anchor;
         const anchorWindow = windows.getWindowAt(offset);
-        const { rowTop, probeText } = geometry.locateRow(anchorWindow, offset);
-        this.probeText = probeText;
-        this.layout = layOutWindows({ note: this.#note, windows, geometry }, anchorWindow, y - rowTop, this.#span);
-        this.#anchor = { offset, y: y + this.layout.shift };
+        const current = geometry.locateRow(anchorWindow, offset);
+        const former = formerRow && geometry.locateRow(formerRow, formerRow.offset, formerRow.bottom - formerRow.top);
+        const top = y + (former?.rowTop ?? 0) - current.rowTop;
+        this.probeText = former?.probeText ?? current.probeText;
+        this.layout = layOutWindows({ note: this.#note, windows, geometry }, anchorWindow, top, this.#span);
+        this.#anchor.y += this.layout.shift;
         this.scrollY.scrollTo(this.scrollY.value + this.layout.shift);
     }
 
     #savePosition() {
         const note = this.#note;
         const { rowHeight, columnCount } = this.geometry;
-        this.#topOffset = estimateOffsetAt(this.layout, note.text, this.scrollY.value);
+        this.#topRow = captureRowAt(this.layout, note.text, this.scrollY.value);
         const position = {
             caret: note.selection.end,
             anchorOffset: this.#anchor.offset,
             anchorRows: Number(((this.scrollY.value - this.#anchor.y) / rowHeight).toFixed(2)),
-            topOffset: this.#topOffset,
+            topOffset: this.#topRow.offset,
             columnCount,
         };
         const isChanged = Object.entries(position).some(([name, value]) => note.viewState[name] !== value);
@@ -236,8 +240,7 @@ export class TextViewport extends Observable {
         const { text, viewState } = this.#note;
         const { anchorOffset = 0, anchorRows = 0, topOffset = 0, columnCount } = viewState;
         const isExact = columnCount === this.geometry.columnCount;
-        this.#topOffset = clampOffset(text, topOffset);
-        const offset = isExact ? clampOffset(text, anchorOffset) : this.#topOffset;
+        const offset = clampOffset(text, isExact ? anchorOffset : topOffset);
         this.#anchor = { offset, y: offset * this.geometry.getDensity(this.#note) };
         this.scrollY.scrollTo(this.#anchor.y + (isExact ? anchorRows * this.geometry.rowHeight : 0));
     }

@@ -1,11 +1,15 @@
 // Positions windows in the scrolled content. A placement is `{ window, top, bottom }`, in points. The text between
 // two placements is not drawn, and stands as blank space whose height absorbs the error of every estimate.
 import { clampOffset } from '../text/change.js';
-import { getStartAfter } from './window_bounds.js';
+import { getStartAfter, WINDOW_LENGTH } from './window_bounds.js';
 
 const BOTTOM_PADDING = 16;
 // The blank space above may be this many times larger or smaller than its estimate before it is corrected.
 const MAX_DENSITY_ERROR = 2;
+const TRACKED_LENGTH = 60;
+
+export const findPlacement = ({ placements }, offset) =>
+    placements.findLast(({ window }) => window.start <= offset) ?? placements[0];
 
 /** Returns the adjoining placements that cover `minY` to `maxY`, given the `top` of `anchorWindow`. */
 function placeRun(windows, geometry, anchorWindow, top, { minY, maxY }) {
@@ -67,12 +71,32 @@ function listCorners({ placements, contentHeight }, text) {
 }
 
 /** Returns the estimated offset of `text` that `layout` has at `y`. */
-export function estimateOffsetAt(layout, text, y) {
+function estimateOffsetAt(layout, text, y) {
     const corners = listCorners(layout, text);
     const index = corners.findIndex((corner) => corner.y > y);
     if (index <= 0) return index === 0 ? 0 : text.length;
     const [above, below] = [corners[index - 1], corners[index]];
     return clampOffset(text, above.offset + ((below.offset - above.offset) * (y - above.y)) / (below.y - above.y));
+}
+
+/** Returns the estimated `offset` at `y`, with a copy of the placement that holds it, which later edits leave alone. */
+export function captureRowAt(layout, text, y) {
+    const offset = estimateOffsetAt(layout, text, y);
+    const { window, top, bottom } = findPlacement(layout, offset);
+    return { offset, window, top, bottom, text: window.text, start: window.start, end: window.end };
+}
+
+/** Returns where the text at a captured row stands in `text` after `change`, or null if it is gone or has moved far. */
+export function trackRow(row, text, change) {
+    const { offset } = row;
+    if (!change || change.from >= offset) return offset;
+    const growth = change.insert.length - (change.to - change.from);
+    if (change.to <= offset) return offset + growth;
+    const sample = row.text.slice(offset - row.start, offset - row.start + TRACKED_LENGTH);
+    if (text.startsWith(sample, offset)) return offset;
+    const maxDistance = Math.abs(growth) + WINDOW_LENGTH;
+    const index = text.indexOf(sample, offset - maxDistance);
+    return index !== -1 && index <= offset + maxDistance ? index : null;
 }
 
 /** Returns the `{ offset, y }` to hold still for a view at `scrollY`: the start of a window in `span`, if there is one. */

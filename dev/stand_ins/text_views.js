@@ -1,5 +1,5 @@
 const NOTE_FIELD = 'textarea[aria-label^="Note text"]';
-const EDIT_BUTTONS = '[role=toolbar], [aria-label=Undo], [aria-label=Redo]';
+const EDIT_BUTTONS = '[role=toolbar], [aria-haspopup=menu], [aria-label=Undo], [aria-label=Redo]';
 
 export const textViews = {
     readChangeEvent: ({ target }) => ({

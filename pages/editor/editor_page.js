@@ -41,11 +41,12 @@ export default function EditorPage({ route }) {
     const hasTextKeys = isTyping && !readOnly;
     useNoteLifetime(note);
 
-    // Only a focused field has selection handles, so a match that Find leaves selected takes the focus.
+    // Only a focused field has selection handles, so a match that Find leaves selected takes the focus, once
+    // Find's own field has gone.
     const wasFinding = useRef(false);
     useEffect(() => {
         const hasMatch = wasFinding.current && !isFinding && note.selection.start < note.selection.end;
-        if (hasMatch) textViewRef.current?.focus();
+        if (hasMatch) requestAnimationFrame(() => textViewRef.current?.focus());
         wasFinding.current = isFinding;
     }, [isFinding, note]);
 

@@ -52,6 +52,7 @@ for (const [size, lineCount] of Object.entries({ short: 600, long: 9000 })) {
             await app.field('Find text').fill(`line ${lineCount - 50}`);
             await app.press('Close find');
             const point = await expectInView(app, `line ${lineCount - 50}\n`);
+            await expect(app.editor).toBeFocused();
             await page.keyboard.type('found');
             await expectTextAt(app, 'found\n', point);
         });

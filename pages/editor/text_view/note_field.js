@@ -1,13 +1,11 @@
 import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Input from '../../../components/input.js';
+import { READ_ONLY_INPUT_PROPS } from '../../../components/read_only_input_props.js';
 import { useOverlays } from '../../../contexts/overlay_context.js';
 import { useServices } from '../../../contexts/services_context.js';
 
 const IS_ANDROID = Platform.OS === 'android';
-// On Android a field that isn't editable allows no selection, and selectable Text copies its colour and size. So the
-// field stays editable, without a keyboard, and the note refuses its changes.
-const READ_ONLY_PROPS = IS_ANDROID ? { showSoftInputOnFocus: false, caretHidden: true } : { readOnly: true };
 
 /**
  * The native field of one FieldWindow. It grows with its text, inside the text view's ScrollView.
@@ -35,7 +33,7 @@ function NoteField({ fields, window, inputs, writtenText, writtenSelection, isCo
         <Input
             {...props}
             {...textProps}
-            {...(readOnly && READ_ONLY_PROPS)}
+            {...(readOnly && READ_ONLY_INPUT_PROPS)}
             ref={input}
             multiline
             scrollEnabled={false}
