@@ -35,9 +35,11 @@ test.describe('at line 10,000 of 20,000', () => {
         await expectWholeText(app, TEXT.replace('line 10240\n', 'here\nline 10240\n'));
     });
 
-    test('deleting words backwards continues across the window’s start', async ({ app, page }) => {
-        for (let step = 0; step < 240; step++) await page.keyboard.press('Control+Backspace');
-        await expectWholeText(app, TEXT.replace(/line 9880\n.*?(?=line 10000\n)/s, ''));
+    test('Backspace at the start of a window joins two lines', async ({ app, page }) => {
+        const windowStart = TEXT.indexOf(await app.editor.inputValue());
+        await app.select(0);
+        await page.keyboard.press('Backspace');
+        await expectWholeText(app, TEXT.slice(0, windowStart - 1) + TEXT.slice(windowStart));
     });
 
     test('a range of 9,000 lines can be selected and deleted', async ({ app }) => {
