@@ -115,8 +115,9 @@ export class NotePersistence {
             if (this.isFinished) return true;
             const isLastSave = this.#isClosed;
             try {
-                await Promise.all([this.#saveText(evenIfEmpty), this.#saveViewState()]);
+                await this.#saveText(evenIfEmpty);
                 this.saveError = null;
+                this.#saveViewState();
             } catch (error) {
                 this.#dependencies.diagnostics.recordError('save', error);
                 this.saveError = error;
@@ -226,7 +227,6 @@ export class NotePersistence {
         } catch (error) {
             diagnostics.recordError('save.discard', error);
         }
-        await this.#saveViewState();
         this.#release();
     }
 

@@ -37,7 +37,8 @@ export class Maintenance {
         sessions.subscribe(() => {
             if (isForeground === sessions.isForeground) return;
             isForeground = sessions.isForeground;
-            this.#runTask(() => (isForeground ? deletedNotes.eraseExpiredNotes() : loader.cacheFirstRows()));
+            if (isForeground) this.#runTask(() => deletedNotes.eraseExpiredNotes());
+            else this.#runTask(() => sessions.saveAll().then(() => loader.cacheFirstRows()));
         });
     }
 

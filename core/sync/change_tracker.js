@@ -19,6 +19,7 @@ export class ChangeTracker {
             id: [v.pipe(v.string(), v.regex(/^[^:]{1,32}$/)), null],
         });
         this.#launch = this.#createId();
+        if (!this.#writerSetting.value.id) this.#replaceWriter();
     }
 
     isLocalOnly(state) {
@@ -42,7 +43,6 @@ export class ChangeTracker {
     /** Adds a write to the note's version vector, and returns its id. The first since a sync keeps the merge base. */
     recordLocalWrite(transaction, { isFlagChange } = {}) {
         const { note, syncState } = transaction;
-        if (!this.#writerSetting.value.id) this.#replaceWriter();
         const { writeId, vector } = addWrite(note.vector, this.#writerSetting.value.id, this.#launch);
         if (syncState && syncState.status !== 'modified') transaction.setBase(note);
         transaction.note = { ...note, vector };

@@ -14,11 +14,16 @@ export async function encryptPayload(crypto, key, id, noteJson) {
     return crypto.toBase64(bytes);
 }
 
+/** Returns note `id` from a decrypted payload, in the current format, or null. */
+export function parsePayload(id, json) {
+    const { note, format } = parseJson(json) ?? {};
+    const upgradedNote = upgradeNote(note, format);
+    return isValidNote(upgradedNote, id) ? upgradedNote : null;
+}
+
 /** Returns the note in a record, or null if it is corrupt, is under another key or has a newer format. */
 export async function decryptPayload(crypto, key, { id, payload }) {
     const bytes = decodeCiphertext(crypto, payload);
     const parameters = { iv: bytes.subarray(0, IV_BYTES), additionalData: utf8(id) };
-    const plaintext = parseJson(await decrypt(crypto, key, parameters, bytes.subarray(IV_BYTES)));
-    const note = upgradeNote(plaintext?.note, plaintext?.format);
-    return isValidNote(note, id) ? note : null;
+    return parsePayload(id, await decrypt(crypto, key, parameters, bytes.subarray(IV_BYTES)));
 }

@@ -106,14 +106,17 @@ test('the migration reports its progress', async (context) => {
     assert.deepEqual(onMigrationProgress.mock.calls[0].arguments, [{ done: 0, total: 1 }]);
 });
 
-const expectedValues = (await startUpgradedPhone()).storage.values;
+/** Returns the stored values but for the writer's id, which is random. */
+const getMigratedValues = ({ storage }) => new Map([...storage.values].filter(([key]) => key !== 'writer'));
+
+const expectedValues = getMigratedValues(await startUpgradedPhone());
 
 test('after a crash at any write, the next launch completes the migration', async () => {
     for (let stepCount = 0, isFinished = false; !isFinished; stepCount++) {
         const storage = Object.assign(createLegacyStorage(), { stepsLeft: stepCount });
         isFinished = await startDevice({ storage }).then(Boolean, () => false);
         const relaunched = await startDevice({ storage: storage.afterCrash() });
-        assert.deepEqual([relaunched.storage.values, relaunched.storage.legacy.values.size], [expectedValues, 0]);
+        assert.deepEqual([getMigratedValues(relaunched), relaunched.storage.legacy.values.size], [expectedValues, 0]);
     }
 });
 
