@@ -5,8 +5,8 @@ import { useServices } from './services_context.js';
 const THROTTLE_MS = 200;
 
 /**
- * Returns the live notes' summaries. Renders are throttled, and a page under another doesn't render at all,
- * unless a note has been locked or deleted.
+ * Returns the live notes' summaries. A lock or a deletion renders at once. Other changes are throttled, and don't
+ * render a page that is under another.
  */
 export function useNoteSummaries() {
     const { notebook, clock } = useServices();
@@ -26,7 +26,8 @@ export function useNoteSummaries() {
                 const hidesText =
                     previous && (summary.salt !== previous.salt || summary.isDeleted !== previous.isDeleted);
                 if (!isFocused && !hidesText) return;
-                if (cancelThrottle) isStale = true;
+                if (hidesText) render();
+                else if (cancelThrottle) isStale = true;
                 else renderAndThrottle();
             });
             return () => {

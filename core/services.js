@@ -55,6 +55,7 @@ export async function startServices(device, cloud = createHttpCloud(device)) {
     services.locks = new Locks({
         ...services,
         onUnlock: (transaction) => services.merger.combineIfEnabled(transaction),
+        onLockRemoved: (transaction) => services.journalLock.lockEntry(transaction),
     });
     services.journalLock = new JournalLock(services);
     services.search = new Search(services);

@@ -64,8 +64,9 @@ export function createLockActions(
             return isAccepted ? removeJournalLock() : undefined;
         }
         return presentRemoveLock({
-            message:
-                'This note and its history will open without a password, and its text will show in the list and in search.',
+            message: journalLock.appliesTo(summary)
+                ? 'This entry will open with the journal’s password, and no longer with its own.'
+                : 'This note and its history will open without a password, and its text will show in the list and in search.',
             salt: summary.salt,
             removeLock: (password) => changeLock(id, () => locks.removeLock(id, password, { requestKey })),
         });

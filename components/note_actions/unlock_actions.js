@@ -26,7 +26,7 @@ export function createUnlockActions({ locks, journalLock, biometricKeys }, { pre
         const unlockByBiometrics = (onProgress) => journalLock.unlockByBiometrics({ onProgress }).then(() => true);
         return present(PasswordSheet, {
             title: 'Locked journal',
-            message: LOCK_NOTICES[lockNotice],
+            message: lockNotice && 'The journal’s password was last set on another device. Enter that one.',
             verb: 'Unlock',
             salt,
             onPassword: (password, onProgress) =>

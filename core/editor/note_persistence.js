@@ -70,10 +70,9 @@ export class NotePersistence {
         return this.#dependencies.notebook.summaries.has(this.note.id);
     }
 
-    /** Connects an OpenNote's `host`. A closed note whose save keeps failing is attached again when it is reopened. */
+    /** Connects an OpenNote's `host`. */
     attachHost(host) {
         this.#host = host;
-        this.#isClosed = false;
         this.#unsubscribe = this.#dependencies.notebook.subscribe(({ summary, noteChanged }) => {
             if (summary.id === this.note.id && noteChanged) this.#requestReload();
         });
@@ -152,7 +151,23 @@ export class NotePersistence {
         return this.save();
     }
 
-    /** Gives up the text that could not be saved, for a note that the writer is deleting. */
+    /** Hands a closed note's failing save over to a new instance, for the OpenNote that reopens it. */
+    createSuccessor() {
+        const { note, flags, unlockedKeys, viewState, saveError } = this;
+        const successor = new NotePersistence(this.#dependencies, {
+            note,
+            text: this.#savedText,
+            unlockedKeys,
+            viewState,
+        });
+        successor.#basis = this.#basis;
+        successor.#versionTracker = this.#versionTracker;
+        successor.#autosave.touch();
+        this.abandon();
+        return Object.assign(successor, { flags, saveError });
+    }
+
+    /** Stops retrying a failed save. */
     abandon() {
         this.#autosave.cancel();
         this.#release();

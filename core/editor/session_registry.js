@@ -97,7 +97,7 @@ export class SessionRegistry extends Observable {
         const previous = this.#sessions.get(id);
         if (previous && !(await previous.note.close())) {
             if (previous.note.isLocked && !unlockedKeys) throw createChangedElsewhereError();
-            return this.#addSession(previous.note.text, previous.persistence);
+            return this.#addSession(previous.note.text, previous.persistence.createSuccessor());
         }
         const [{ note, text }, { value: viewState }] = await Promise.all([
             this.read(id, unlockedKeys),

@@ -15,13 +15,13 @@ async function readKeyPairs({ crypto, keyring, note: { lock } }) {
 /** Puts the note under the lock that `createNextLock(keyPairs)` returns. The text keeps its write id and its date. */
 export async function changeNoteLock(transaction, createNextLock) {
     const keyPairs = await readKeyPairs(transaction);
-    const text = await transaction.readText();
+    const text = transaction.isLive ? await transaction.readText() : null;
     await transaction.writeLock(await createNextLock(keyPairs));
-    await transaction.reencodeText(text);
-    if (transaction.isNewNote) return;
     const history = await transaction.getHistory();
     await history.reattachVersions();
-    await history.addVersion({ reason: 'lockChange', text: createPlaintext(text) });
+    if (text === null) return;
+    await transaction.reencodeText(text);
+    if (!transaction.isNewNote) await history.addVersion({ reason: 'lockChange', text: createPlaintext(text) });
 }
 
 /** Returns whether a locked note was last changed without its password, so that its first unlock must finish the job. */

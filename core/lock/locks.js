@@ -11,9 +11,18 @@ import { createPasswordKey, derivePasswordKey, importPasswordKey } from './passw
 export class Locks {
     #dependencies;
 
-    /** `onUnlock(transaction)` does any other work on a note that had to wait for its key. */
-    constructor({ biometricKeys, crypto, diagnostics, notebook, throttle, versions, onUnlock }) {
-        this.#dependencies = { biometricKeys, crypto, diagnostics, notebook, throttle, versions, onUnlock };
+    /** `onUnlock` and `onLockRemoved` each get the note's transaction, to add any work that follows from those events. */
+    constructor({ biometricKeys, crypto, diagnostics, notebook, throttle, versions, onUnlock, onLockRemoved }) {
+        this.#dependencies = {
+            biometricKeys,
+            crypto,
+            diagnostics,
+            notebook,
+            throttle,
+            versions,
+            onUnlock,
+            onLockRemoved,
+        };
     }
 
     /** Returns the key of the first of `locks` that `password` opens. Every typed password is checked here. */
@@ -101,9 +110,10 @@ export class Locks {
 
     async removeLock(id, password, { requestKey } = {}) {
         const passwordKey = await this.verifyPassword([await this.readLock(id)], password);
-        await this.#update(id, [passwordKey], requestKey, (transaction) =>
-            changeNoteLock(transaction, createUnlockedLock),
-        );
+        await this.#update(id, [passwordKey], requestKey, async (transaction) => {
+            await changeNoteLock(transaction, createUnlockedLock);
+            await this.#dependencies.onLockRemoved(transaction);
+        });
     }
 
     /** Shows or hides a locked note's title in the list. */

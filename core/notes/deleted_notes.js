@@ -11,23 +11,47 @@ const DAY_MS = 86_400_000;
 export const countDaysLeft = ({ deletedAt }, now) =>
     Math.min(RETENTION_DAYS, Math.ceil(RETENTION_DAYS - (now - deletedAt) / DAY_MS));
 
+/** Makes `version` the note's text, with `metadata`. Returns whether it could. */
+async function restoreVersion(transaction, version, metadata) {
+    const { lock, flags } = transaction.note;
+    const title = isLocked(lock) && flags.showTitle ? transaction.storedSummary.title : undefined;
+    const note = await attachText(transaction, transaction.note, version.text, {
+        updatedAt: version.savedAt,
+        ...version.content,
+        title,
+        ...metadata,
+    });
+    if (note) await transaction.replaceNote(note);
+    return note !== null;
+}
+
 /** Gives the deleted note in `transaction` its text again, or else its newest readable version. Returns whether it could. */
 export async function restoreDeletedText(transaction, changeTracker) {
     const history = await transaction.getHistory();
     const deletedEntry = history.listHeldEntries('deleted').at(-1);
+    const { deletedWriteId } = transaction.note.content;
     for (const entry of deletedEntry ? [deletedEntry, ...[...history.entries].reverse()] : []) {
         const version = await history.readVersion(entry.number).catch(ignoreUnreadableText);
         if (!version) continue;
-        const content = version.content ?? { writeId: INITIAL_WRITE_ID, updatedAt: version.savedAt };
-        const writeId = changeTracker.recordRestoration(transaction, content.writeId);
-        const title = isLocked(transaction.note.lock) ? transaction.storedSummary.title : undefined;
-        const note = await attachText(transaction, transaction.note, version.text, { ...content, writeId, title });
-        if (!note) continue;
+        const keptWriteId = version.content?.writeId ?? INITIAL_WRITE_ID;
+        const writeId = changeTracker.recordRestoration(transaction, keptWriteId);
+        const missingWriteId = keptWriteId === deletedWriteId ? undefined : deletedWriteId;
+        if (!(await restoreVersion(transaction, version, { writeId, missingWriteId }))) continue;
         if (entry === deletedEntry) history.removeEntries([entry]);
-        await transaction.replaceNote(note);
         return true;
     }
     return false;
+}
+
+/** If the note was restored by a device that never got its last text, and this device kept that text, writes it. */
+export async function supplyMissingText(transaction) {
+    const { missingWriteId } = transaction.note.content;
+    if (!missingWriteId) return;
+    const history = await transaction.getHistory();
+    const entry = history.entries.findLast(({ reason }) => reason === 'deleted');
+    const version = entry && (await history.readVersion(entry.number).catch(ignoreUnreadableText));
+    if (version?.content?.writeId === missingWriteId)
+        await restoreVersion(transaction, version, { writeId: transaction.recordLocalWrite() });
 }
 
 /**
@@ -114,10 +138,9 @@ export class DeletedNotes {
                 ? changeTracker.recordLocalDeletion(transaction)
                 : transaction.recordLocalWrite();
             const note = hasText ? transaction.note : createEmptyNote(id, clock.now(), { kind: 'draft' });
-            await transaction.replaceNote({
-                ...note,
-                content: { state: hasText ? state : 'erased', writeId, updatedAt: clock.now() },
-            });
+            const deletedWriteId = state === 'deleted' && !isLocalOnly ? note.content.writeId : undefined;
+            const content = { state: hasText ? state : 'erased', writeId, updatedAt: clock.now(), deletedWriteId };
+            await transaction.replaceNote({ ...note, content });
         };
         return notebook.update(id, write, { allowDamaged: true });
     }

@@ -1,16 +1,12 @@
-import { createPacer } from '../clock.js';
 import { createChangedElsewhereError, UserFacingError } from '../errors.js';
 import { parseJson } from '../json.js';
-import { createDelegatedLock, createLock, createUnlockedLock, isLocked, NO_KEY_PAIRS } from '../lock/lock.js';
+import { createLock, createUnlockedLock, isLocked, NO_KEY_PAIRS } from '../lock/lock.js';
 import { changeNoteLock, completeLockedNote } from '../lock/lock_changes.js';
 import { createPasswordKey, importPasswordKey } from '../lock/password_key.js';
 import { ignoreUnreadableText } from '../lock/stored_text.js';
 import { Observable } from '../observable.js';
-import { createQueue, inBatches } from '../queue.js';
-import { createEmptyNote, isLive, JOURNAL_LOCK_ID } from './note.js';
-import { getStoredSize } from './note_summary.js';
-
-const BATCH_LIMITS = { count: 32, weight: 500_000, weigh: getStoredSize };
+import { JournalEntries, lockEntryWithKey, lockEntryWithoutKey } from './journal_entries.js';
+import { createEmptyNote, JOURNAL_LOCK_ID } from './note.js';
 
 const clearLockNotice = (transaction) => void (transaction.lockNotice = undefined);
 
@@ -24,12 +20,13 @@ export class JournalLock extends Observable {
     /** The password keys by salt, while the journal is unlocked. */
     unlockedKeysBySalt = new Map();
     #dependencies;
-    #enqueue = createQueue();
+    #entries;
     #isKeyRetained = false;
 
     constructor({ notebook, locks, biometricKeys, versions, changeTracker, crypto, clock, diagnostics }) {
         super();
-        this.#dependencies = { notebook, locks, biometricKeys, versions, changeTracker, crypto, clock, diagnostics };
+        this.#dependencies = { notebook, locks, biometricKeys, changeTracker, crypto, clock, diagnostics };
+        this.#entries = new JournalEntries({ notebook, versions, clock });
         notebook.subscribe(
             ({ summary, previous }) => summary.id === JOURNAL_LOCK_ID && summary.salt !== previous?.salt && this.emit(),
         );
@@ -80,7 +77,7 @@ export class JournalLock extends Observable {
         const removeLock = (transaction) =>
             changeNoteLock(transaction, (keyPairs) => ({ ...createUnlockedLock(keyPairs), removedJournalLockId }));
         const isUnlockable = ({ salt, hasJournalLock }) => hasJournalLock && keyring.some((key) => key.salt === salt);
-        await this.#updateEntries(isUnlockable, removeLock, { keyring, onProgress });
+        await this.#entries.updateEntries(isUnlockable, removeLock, { keyring, onProgress });
         await this.#writeRecord(createUnlockedLock(NO_KEY_PAIRS), '');
         this.lockNow();
     }
@@ -132,18 +129,11 @@ export class JournalLock extends Observable {
      * password key if the note was locked with it.
      */
     async lockEntry(transaction, passwordKey = this.unlockedKeysBySalt.get(this.summary?.salt)) {
-        const { note, crypto } = transaction;
-        if (!this.appliesTo(note.flags) || isLocked(note.lock) || !isLive(note)) return undefined;
-        if (note.flags.showTitle) transaction.writeFlags({ showTitle: false });
-        if (passwordKey) {
-            await this.#relockEntry(transaction, passwordKey);
-        } else {
-            const parent = await this.#readLock();
-            await changeNoteLock(transaction, async (keyPairs) => ({
-                ...(await createDelegatedLock(crypto, parent, keyPairs)),
-                isJournalLock: true,
-            }));
-        }
+        const { flags, lock } = transaction.note;
+        if (!this.appliesTo(flags) || isLocked(lock)) return undefined;
+        if (flags.showTitle) transaction.writeFlags({ showTitle: false });
+        if (passwordKey) await lockEntryWithKey(transaction, passwordKey);
+        else await lockEntryWithoutKey(transaction, await this.#readLock());
         return passwordKey;
     }
 
@@ -158,7 +148,7 @@ export class JournalLock extends Observable {
             if (!lockId || (record.lock.writeId !== lockId && changeTracker.includesWrite(record, lockId)))
                 await this.lockEntry(transaction);
         };
-        await this.#updateEntries((summary) => !summary.isLocked, lockUnlessRemoved);
+        await this.#entries.updateEntries((summary) => !summary.isLocked, lockUnlessRemoved);
     }
 
     /** Returns the journal's lock. If its record is damaged, an entry's lock verifies the same password. */
@@ -228,14 +218,6 @@ export class JournalLock extends Observable {
         return notebook.update(JOURNAL_LOCK_ID, write, { keyring, allowDamaged: true });
     }
 
-    #relockEntry(transaction, passwordKey) {
-        transaction.keyring.push(passwordKey);
-        return changeNoteLock(transaction, async (keyPairs) => ({
-            ...(await createLock(transaction.crypto, passwordKey, keyPairs)),
-            isJournalLock: true,
-        }));
-    }
-
     /** Makes every entry that has no lock, or whose key is known, an ordinary note under the current password. */
     #encryptEntries(onProgress) {
         const keysBySalt = this.unlockedKeysBySalt;
@@ -248,34 +230,8 @@ export class JournalLock extends Observable {
             if (!isLocked(lock)) return this.lockEntry(transaction, passwordKey);
             return lock.salt === passwordKey.salt
                 ? completeLockedNote(transaction)
-                : this.#relockEntry(transaction, passwordKey);
+                : lockEntryWithKey(transaction, passwordKey);
         };
-        return this.#updateEntries(isOutdated, encryptEntry, { keyring: this.#keyring, onProgress });
-    }
-
-    /** Runs `change` on each selected entry. A damaged entry, or one whose key is missing, is left as it is. */
-    #updateEntries(isSelected, change, { keyring = [], onProgress } = {}) {
-        const { notebook, versions, clock } = this.#dependencies;
-        const updateEntry = async ({ id }) => {
-            await notebook
-                .update(id, (transaction) => isLive(transaction.note) && change(transaction), { keyring: [...keyring] })
-                .catch(ignoreUnreadableText);
-            await versions.encryptPlaintextVersions(id);
-        };
-        return this.#enqueue('entries', async () => {
-            await notebook.loaded;
-            const entries = notebook
-                .listSummaries()
-                .filter((summary) => summary.kind === 'journal' && isSelected(summary));
-            const yieldIfDue = createPacer(clock);
-            const results = [];
-            for (const batch of inBatches(entries, BATCH_LIMITS)) {
-                onProgress?.({ done: results.length, total: entries.length });
-                results.push(...(await Promise.allSettled(batch.map(updateEntry))));
-                await yieldIfDue();
-            }
-            const failure = results.find(({ status }) => status === 'rejected');
-            if (failure) throw failure.reason;
-        });
+        return this.#entries.updateEntries(isOutdated, encryptEntry, { keyring: this.#keyring, onProgress });
     }
 }

@@ -38,6 +38,10 @@ export class NoteTransaction {
         return !this.storedSummary;
     }
 
+    get isLive() {
+        return isLive(this.note);
+    }
+
     async getHistory() {
         if (this.#history) return this.#history;
         const { store, clock } = this.#dependencies;

@@ -34,13 +34,14 @@ class Setting extends Observable {
     }
 }
 
-/** The small records that are read at launch. It emits when `writeError` changes. */
+/** The small records that are read at launch. It emits when `writeError` or `damagedKeys` changes. */
 export class SettingsStore extends Observable {
     /** The keys of the records that could not be read, whose fields have their fallback values. */
     damagedKeys;
     #store;
     #clock;
     #storedValues;
+    #settings = new Map();
     #failedWrites = new Map();
 
     static async open({ store, clock }) {
@@ -72,10 +73,18 @@ export class SettingsStore extends Observable {
             if (stored && stored[name] === undefined) return [name, defaultValue];
             return [name, v.is(schema, stored?.[name]) ? stored[name] : fallback];
         };
-        return new Setting(Object.fromEntries(Object.entries(fields).map(readField)), {
+        const setting = new Setting(Object.fromEntries(Object.entries(fields).map(readField)), {
             write: (value) => this.#store.commit([[key, value]]),
             writeWithRetry: (getValue) => this.#writeWithRetry(key, getValue),
         });
+        this.#settings.set(key, setting);
+        return setting;
+    }
+
+    /** Stores the fallback values of the damaged records, once the writer has been told of them. */
+    acceptFallbacks() {
+        for (const key of this.damagedKeys.splice(0)) this.#settings.get(key).set({});
+        this.emit();
     }
 
     async #writeWithRetry(key, getValue) {

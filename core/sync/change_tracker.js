@@ -44,8 +44,9 @@ export class ChangeTracker {
     recordLocalWrite(transaction, { isFlagChange } = {}) {
         const { note, syncState } = transaction;
         const { writeId, vector } = addWrite(note.vector, this.#writerSetting.value.id, this.#launch);
-        if (syncState && syncState.status !== 'modified') transaction.setBase(note);
         transaction.note = { ...note, vector };
+        if (this.isLocalOnly(syncState)) return writeId;
+        if (syncState && syncState.status !== 'modified') transaction.setBase(note);
         transaction.syncState = syncStates.markModified(syncState, { writeId, isFlagChange });
         return writeId;
     }

@@ -2,7 +2,7 @@ import { inheritsKeyPairs, isLocked } from '../lock/lock.js';
 import { createPlaintext, isSameStoredText, moveText } from '../lock/stored_text.js';
 import { combineWithoutOverlap } from '../notes/conflicts.js';
 import { keepDamagedBytes, recoverFromHistory } from '../notes/damaged_notes.js';
-import { restoreDeletedText } from '../notes/deleted_notes.js';
+import { restoreDeletedText, supplyMissingText } from '../notes/deleted_notes.js';
 import { getStoredText, isLive } from '../notes/note.js';
 import { reconcileNote } from './reconcile.js';
 import { hasUnsentContent, isForked } from './sync_state.js';
@@ -51,6 +51,7 @@ export class NoteMerger {
         if (hasLocalNote) ({ equalsRemote } = await this.#reconcileWithServer(transaction, remote));
         else await transaction.replaceNote(remote);
         this.#changeTracker.recordMerge(transaction, { remote, revision, equalsRemote });
+        await supplyMissingText(transaction);
         if (transaction.notice === 'merged') await this.combineIfEnabled(transaction);
     }
 

@@ -14,7 +14,7 @@ export class Sync extends Observable {
     /** `{ status, code, message }` from a failure until the next successful pull, and otherwise null. */
     failure = null;
     #dependencies;
-    /** The current run: `{ controller, pollController, token, puller, pusher, hasPulled, pushCount, needsRepair }`. */
+    /** The current run: a connection from the engine, its abort controllers, and what is under way on it. */
     #run = null;
     #failureCount = 0;
     #rejectedToken = null;
@@ -36,7 +36,7 @@ export class Sync extends Observable {
         if (!this.state.value.enabled) return 'off';
         if (this.failure) return this.failure.status;
         const run = this.#run;
-        if (!run?.hasPulled || run.pushCount > 0 || this.progress) return 'syncing';
+        if (!run?.hasPulled || run.isPushScheduled || run.pushCount > 0 || this.progress) return 'syncing';
         return this.pendingCount > 0 || run.puller.skippedIds.size > 0 ? 'incomplete' : 'synced';
     }
 
@@ -175,8 +175,14 @@ export class Sync extends Observable {
         }
     }
 
+    /** The requests of notes that were stored together become one push. */
     #requestPush(run) {
-        if (run === this.#run && run.hasPulled) this.#guard(run, () => this.#push(run));
+        if (run !== this.#run || !run.hasPulled || run.isPushScheduled) return;
+        run.isPushScheduled = true;
+        queueMicrotask(() => {
+            run.isPushScheduled = false;
+            this.#guard(run, () => this.#push(run));
+        });
     }
 
     /** Calls may overlap, and the last to finish completes the sync. */

@@ -1,16 +1,13 @@
 import { useMemo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Input, { EXACT_TYPING } from '../../components/input.js';
 import List from '../../components/list.js';
+import { READ_ONLY_INPUT_PROPS } from '../../components/read_only_input_props.js';
 import { useWritingStyle } from '../../contexts/services_context.js';
 import { rowStarts, rowText } from '../../core/text/find.js';
 import { GUTTER } from '../../palette.js';
 
 const BLOCK_LENGTH = 10_000;
-
-// Selectable Text copies its formatting, and Android can't select in a field that is not editable.
-// There the field stays editable, and its fixed `value` reverts any edit.
-const SELECTABLE_PROPS = Platform.OS === 'android' ? { showSoftInputOnFocus: false } : { readOnly: true };
 
 /** Returns the offsets at which `text` is split into blocks of whole lines, each of about BLOCK_LENGTH. */
 function findBlockStarts(text) {
@@ -26,7 +23,7 @@ export default function VersionText({ text }) {
     const renderBlock = ({ index }) => (
         <Input
             {...EXACT_TYPING}
-            {...SELECTABLE_PROPS}
+            {...READ_ONLY_INPUT_PROPS}
             multiline
             scrollEnabled={false}
             testID="wrapping-input"

@@ -23,8 +23,8 @@ export default function DamageBanner() {
     const damageMessage = useObserved(notebook, describeDamage);
     const unsavedNote = useObserved(sessions, () => sessions.findUnsavedNote());
     const [dismissedMessage, setDismissedMessage] = useState(null);
-    const [hasLostSettings, setLostSettings] = useState(() =>
-        settings.damagedKeys.some((key) => USER_SETTING_KEYS.includes(key)),
+    const hasLostSettings = useObserved(settings, ({ damagedKeys }) =>
+        damagedKeys.some((key) => USER_SETTING_KEYS.includes(key)),
     );
     const alertProps = { icon: 'alert-circle-outline', tone: 'danger' };
     return (
@@ -42,7 +42,7 @@ export default function DamageBanner() {
                     {...alertProps}
                     message="Some settings could not be read."
                     detail="Your notes are not affected. Check Settings, and whether Cloud sync is still on."
-                    actions={[{ title: 'Dismiss', run: () => setLostSettings(false) }]}
+                    actions={[{ title: 'Dismiss', run: () => settings.acceptFallbacks() }]}
                 />
             )}
             {unsavedNote && (

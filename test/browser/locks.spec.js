@@ -58,8 +58,9 @@ test('a cancelled biometric prompt falls back to the password', async ({ app, pa
 });
 
 test('the lockout after five failures survives a restart, on any password sheet', async ({ app, page }) => {
-    await app.press('Back');
+    await page.goto('/?biometrics=cancelled');
     await app.rows.click();
+    await app.sees(/Enter its password/);
     for (let attempt = 0; attempt < 5; attempt++) {
         await app.unlock('nope');
         await expect(app.field('Password')).toHaveValue('');

@@ -48,8 +48,15 @@ class VerifiedWriter {
 /** After the app has run on the new store, a note is copied again only to fill in what the last attempt lacked. */
 async function needsCopy(store, id, records) {
     const [note, history] = await store.readMany([getNoteKey(id), getHistoryKey(id)]);
-    const isUnchanged = note.json === JSON.stringify(new Map(records).get(getNoteKey(id)));
-    return note.status === 'absent' || typeof note.value === 'string' || (isUnchanged && history.status === 'absent');
+    const legacyValues = new Map(records);
+    if (note.status === 'absent' || typeof note.value === 'string') return true;
+    const hasNoNewVersion =
+        history.status === 'absent' || history.value?.nextNumber === legacyValues.get(getHistoryKey(id))?.nextNumber;
+    return (
+        note.json === JSON.stringify(legacyValues.get(getNoteKey(id))) &&
+        legacyValues.has(getHistoryKey(id)) &&
+        hasNoNewVersion
+    );
 }
 
 /** Copies every readable value of the legacy store, and returns whether all of them were readable. */

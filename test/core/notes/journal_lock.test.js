@@ -45,6 +45,27 @@ test('locking the journal leaves other kinds, and entries with their own passwor
     assert.deepEqual([await phone.text(draftId), await phone.text(entryId, 'fern')], ['draft', 'entry']);
 });
 
+test('locking the journal encrypts an entry in Recently deleted', async () => {
+    const phone = await startDevice({ crypto: quickCrypto });
+    const id = await phone.create('pelican', ENTRY);
+    await phone.deletedNotes.markDeleted(id);
+    await phone.journalLock.enable('moss');
+    assert.equal(phone.storage.holds('pelican'), false);
+    await phone.journalLock.changePassword('moss', 'fern');
+    await phone.deletedNotes.restoreNote(id);
+    assert.equal(await phone.text(id, 'fern'), 'pelican');
+});
+
+test('an entry whose own lock is removed goes under the journal’s', async () => {
+    const phone = await startDevice({ crypto: quickCrypto });
+    const id = await phone.create('pelican', ENTRY);
+    await phone.lock(id, 'fern');
+    await phone.journalLock.enable('moss');
+    phone.journalLock.lockNow();
+    await phone.locks.removeLock(id, 'fern');
+    assert.deepEqual([phone.storage.holds('pelican'), await phone.text(id, 'moss')], [false, 'pelican']);
+});
+
 test('the journal’s own record is neither listed nor exported', async () => {
     const { phone } = await startWithLockedJournal();
     assert.deepEqual([phone.listTitles().length, (await phone.backup.export()).count], [3, 3]);
