@@ -49,7 +49,7 @@ export default function SearchResults({ query, kind, renderRow, roundButton, onS
     const renderResult = useCallback(
         (row) =>
             row === ALL_WORDS_HEADING ? (
-                <Label role="heading" aria-level={2} type="title" tone="muted" style={styles.heading}>
+                <Label role="heading" type="title" tone="muted" style={styles.heading}>
                     {row}
                 </Label>
             ) : (

@@ -7,7 +7,7 @@ import { MONO } from '../../../palette.js';
 
 /** One of Find's two fields. Its `ref` has `insertText(text)`, which replaces the field's selection. */
 export default function FindField({ ref, value, onChangeText, ...props }) {
-    const { focus } = useServices();
+    const { textViews } = useServices();
     const inputRef = useRef(null);
     const selectionRef = useRef(null);
     const pendingCaretRef = useRef(null);
@@ -22,9 +22,9 @@ export default function FindField({ ref, value, onChangeText, ...props }) {
     }));
 
     useLayoutEffect(() => {
-        if (pendingCaretRef.current) focus.select(inputRef.current, pendingCaretRef.current);
+        if (pendingCaretRef.current) textViews.setSelection(inputRef.current, pendingCaretRef.current);
         pendingCaretRef.current = null;
-    }, [focus, value]);
+    }, [textViews, value]);
 
     return (
         <Input

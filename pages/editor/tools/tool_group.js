@@ -15,7 +15,7 @@ export default function ToolGroup({ title, tools, onRun }) {
     return (
         <View style={styles.group}>
             {title !== '' && (
-                <Label role="heading" aria-level={2} type="detail" tone="muted">
+                <Label role="heading" type="detail" tone="muted">
                     {title}
                 </Label>
             )}
