@@ -13,7 +13,7 @@ const toOutcome = (result) =>
     v.is(Accepted, result) ? { revision: result.revision } : { conflict: true, record: result.record };
 
 /**
- * Sends changes in batches, smallest first. The bytes in flight stay within the bandwidth's window, so that parallel
+ * Sends changes in batches, smallest first. The bandwidth's window limits the bytes in flight, so that parallel
  * requests can't starve each other into timeouts. A change larger than the window waits until nothing is in flight.
  */
 export class UploadQueue {
@@ -21,8 +21,7 @@ export class UploadQueue {
     #bandwidth;
     /** Uploads: `{ change, bytes, resolve, reject }`. */
     #queued = [];
-    /** For each batch in flight, the bytes of the window that it occupies. */
-    #activeBatches = new Map();
+    #activeBatches = new Set();
     #isDispatchScheduled = false;
 
     constructor(request, bandwidth) {
@@ -44,12 +43,13 @@ export class UploadQueue {
         this.#queued.sort((first, second) => first.bytes - second.bytes);
         const { windowBytes } = this.#bandwidth;
         while (this.#queued.length > 0 && this.#activeBatches.size < MAX_CONCURRENT_REQUESTS) {
-            const freeBytes = [...this.#activeBatches.values()].reduce((free, used) => free - used, windowBytes);
+            // One request can take minutes, so it never blocks a second, which carries the edits made meanwhile.
+            const usedBytes = this.#activeBatches.size > 1 ? sumBytes([...this.#activeBatches].flat()) : 0;
+            const freeBytes = windowBytes - usedBytes;
             if (this.#queued[0].bytes > freeBytes && this.#activeBatches.size > 0) return;
             const batch = selectFittingItems(this.#queued, Math.min(freeBytes, MAX_BATCH_BYTES), MAX_BATCH_CHANGES);
             this.#queued.splice(0, batch.length);
-            // An oversized change can take minutes, so it leaves the window free for the edits made meanwhile.
-            this.#activeBatches.set(batch, batch[0].bytes > windowBytes ? 0 : sumBytes(batch));
+            this.#activeBatches.add(batch);
             this.#runBatch(batch);
         }
     }

@@ -73,6 +73,22 @@ test('a small edit overtakes a large upload that has started', async () => {
     assert.deepEqual(outcomes.flat(), [{ revision: 2 }, { revision: 1 }]);
 });
 
+test('a stream of small notes does not starve a large upload into a timeout', async () => {
+    const { link, pushAll } = await connect();
+    const [large, small] = [createChanges(1, MB), createChanges(600, 6000)];
+    const unsent = small.values();
+    async function pushOneByOne() {
+        for (const change of unsent) await pushAll([change]);
+    }
+    const callers = [pushAll(large)];
+    while (callers.length < 5) {
+        await link.clock.advance(10);
+        callers.push(pushOneByOne());
+    }
+    await link.runUntilSettled(Promise.all(callers));
+    assertTransferredOnce(link.upstream, large.concat(small));
+});
+
 test('when a fast link turns slow, one upload times out and its retry succeeds', async () => {
     const { link, pushAll } = await connect(50_000);
     await link.runUntilSettled(pushAll(createChanges(1, MB)));
