@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mergeNoteTexts } from '../../../core/kinds/merge.js';
+import { assertMerge } from '../../support/merges.js';
 
 test('all 210 ways in which two phones tick four items differently combine', () => {
     const writeList = (tickMask) =>
@@ -73,16 +74,12 @@ const OVERLAPPING_MERGES = [
     ['a tick never passes to an unrelated item', '[ ] milk', '[x] milk', '[ ] bread', '[ ] bread|[x] milk'],
 ];
 
-function assertMerge(row, hasOverlap) {
-    const [base, local, remote, text] = row.map((cell) => cell.replaceAll('|', '\n'));
-    assert.deepEqual(mergeNoteTexts('list', { base, local, remote }), { text, hasOverlap });
-}
-
 for (const [name, base, first, second, expected] of CLEAN_MERGES) {
     test(name, () => {
-        assertMerge([base, first, second, expected], false);
-        assertMerge([base, second, first, expected], false);
+        assertMerge('list', [base, first, second, expected], { hasOverlap: false });
+        assertMerge('list', [base, second, first, expected], { hasOverlap: false });
     });
 }
 
-for (const [name, ...row] of OVERLAPPING_MERGES) test(`overlap: ${name}`, () => assertMerge(row, true));
+for (const [name, ...row] of OVERLAPPING_MERGES)
+    test(`overlap: ${name}`, () => assertMerge('list', row, { hasOverlap: true }));

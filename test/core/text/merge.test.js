@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { mergeNoteTexts } from '../../../core/kinds/merge.js';
 import { mergeTexts } from '../../../core/text/merge.js';
+import { assertMerge } from '../../support/merges.js';
 import { seeded } from '../../support/random.js';
 
 const MODEL_LABELLED_CASES = JSON.parse(readFileSync(new URL('../../fixtures/merge_cases.json', import.meta.url)));
@@ -55,13 +56,9 @@ const OVERLAPPING_MERGES = [
     ['an unknown base and another order', null, 'c|a|b|L', 'a|b|c', 'a|b|c|L'],
 ];
 
-function assertMerge(row, hasOverlap) {
-    const [base, local, remote, text] = row.map((cell) => cell?.replaceAll('|', '\n') ?? null);
-    assert.deepEqual(mergeTexts({ base, local, remote }), { text, hasOverlap });
-}
-
-for (const [name, ...row] of CLEAN_MERGES) test(name, () => assertMerge(row, false));
-for (const [name, ...row] of OVERLAPPING_MERGES) test(`overlap: ${name}`, () => assertMerge(row, true));
+for (const [name, ...row] of CLEAN_MERGES) test(name, () => assertMerge('draft', row, { hasOverlap: false }));
+for (const [name, ...row] of OVERLAPPING_MERGES)
+    test(`overlap: ${name}`, () => assertMerge('draft', row, { hasOverlap: true }));
 
 function createLines(lineCount) {
     const random = seeded(lineCount);
