@@ -1,6 +1,8 @@
 // Routes what would go to an OpenNote's caret to the list's items, wherever the writer can't see that caret.
 import { caretAt } from '../text/change.js';
+import { lineEnd, lineStart } from '../text/lines.js';
 import { insertSpoken } from '../text/spoken.js';
+import { readRow } from './checklist.js';
 import { createRows, findRowsChange } from './checklist_identity.js';
 import { parseDictatedItems } from './checklist_input.js';
 import { addItems } from './checklist_items.js';
@@ -15,14 +17,12 @@ export const getAttachedEditor = (note) => attachedEditors.get(note);
  * `attempt(task)` runs an edit that the note may refuse, and reports the refusal instead of throwing.
  */
 export function attachEditor(note, editor, attempt) {
-    function readNote(edit) {
-        editor.state.readNote();
-        if (edit?.replayed) editor.revealSelection(note.selection);
-        const { start, end } = note.selection;
-        if (start === end) return;
-        // A selection from Search, Find or Undo is not drawn here, so it must not narrow what a tool acts on.
-        editor.revealSelection(note.selection);
-        note.select(caretAt(end));
+    function readNote() {
+        const isOwnEdit = editor.state.readNote();
+        const { selection } = note;
+        if (note.takeRevealRequest() && !isOwnEdit) editor.revealSelection(selection);
+        // The selection is not drawn here, so it must neither narrow a tool nor stay inside a box.
+        note.select(caretAt(lineEnd(note.text, selection.end)));
     }
 
     const addDraft = () => attempt(() => editor.addDraft());
@@ -41,11 +41,18 @@ export function attachEditor(note, editor, attempt) {
     };
 }
 
+/** Whether `offset` is before the words of an item, where Undo of a tick leaves the caret. */
+function isInsideBox(text, offset) {
+    const end = lineEnd(text, offset);
+    return offset < end - readRow(text.slice(lineStart(text, offset), end)).words.length;
+}
+
 /** The text view has no visible caret until the writer taps or types in it. Returns the function that undoes this. */
 export function dictateItemsUntilCaretMoves(note) {
     const initialCaret = note.selection.end;
     note.planDictation = (text, selection, words) => {
-        if (selection.end !== initialCaret) return insertSpoken(text, selection, words);
+        const isCaretChosen = selection.end !== initialCaret && !isInsideBox(text, selection.end);
+        if (isCaretChosen) return insertSpoken(text, selection, words);
         const rows = createRows(text);
         return findRowsChange(text, rows, addItems(rows, parseDictatedItems(words), -1).rows);
     };

@@ -1,6 +1,5 @@
 import { Observable } from '../observable.js';
 import { applyChange, caretAt } from '../text/change.js';
-import { lineEnd } from '../text/lines.js';
 import { createRow, createRows, findRowsChange, reconcileRows } from './checklist_identity.js';
 import { insertSiblings } from './checklist_items.js';
 import { isHeadingPromoted } from './checklist_sections.js';
@@ -74,13 +73,8 @@ export class ChecklistState extends Observable {
     /** Edits the note to match `changes.rows`, or throws and changes nothing. */
     commit(changes, options) {
         const change = this.plan(changes);
-        if (!change) return;
-        // The note's caret stays at the end of a line, where no later edit can split a box.
-        this.#note.edit(change, {
-            before: caretAt(lineEnd(this.#text, change.from)),
-            selection: caretAt(lineEnd(this.#planned.text, change.from + change.insert.length)),
-            ...options,
-        });
+        // Undo scrolls to `before`.
+        if (change) this.#note.edit(change, { before: caretAt(change.from), ...options });
     }
 
     /** Commits an edit that moves or removes rows. */
@@ -89,17 +83,19 @@ export class ChecklistState extends Observable {
         this.commit(needsEmptyName ? { ...changes, rows: [createRow(''), ...changes.rows] } : changes);
     }
 
-    /** Must be called after every change to the note. */
+    /** Must be called after every change to the note. Returns whether that was the planned change. */
     readNote() {
         const { text } = this.#note;
         const [previousText, planned] = [this.#text, this.#planned];
         this.#planned = null;
         this.#text = text;
-        if (planned?.text === text) this.set(planned.changes);
+        const isPlanned = planned?.text === text;
+        if (isPlanned) this.set(planned.changes);
         else if (text !== previousText) this.#reconcile(previousText, text);
         if (this.#note.flags.readOnly && this.value.openId !== null) {
             this.set({ rows: dropPlaceholders(this.value.rows), openId: null });
         }
+        return isPlanned;
     }
 
     #reconcile(previousText, text) {

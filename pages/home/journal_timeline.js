@@ -52,7 +52,7 @@ export default function JournalTimeline({ rows: entries, renderRow, empty, round
     const renderEntryOrHeading = useCallback(
         (row) =>
             typeof row === 'string' ? (
-                <Label role="heading" aria-level={2} type="title" tone="muted" style={styles.heading}>
+                <Label role="heading" type="title" tone="muted" style={styles.heading}>
                     {row === 'pinned' ? 'Pinned' : formatDay(row, 'monthAndYear')}
                 </Label>
             ) : (

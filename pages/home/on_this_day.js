@@ -40,7 +40,7 @@ export default function OnThisDay({ entries, onOpen }) {
         <View style={styles.card}>
             <View style={styles.heading}>
                 <Icon name="history" tone="muted" size={18} />
-                <Label role="heading" aria-level={2} type="detail" tone="muted">
+                <Label role="heading" type="detail" tone="muted">
                     On this day
                 </Label>
             </View>

@@ -1,14 +1,7 @@
-import { act, configure, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import createApp from '../../App.js';
-import { adapters } from '../../device/adapters.js';
-import { MemoryStorage } from '../support/memory_storage.js';
+import { screen } from '@testing-library/react-native';
+import { dispatchEvent, launchApp } from './app_driver.js';
 
-configure({ asyncUtilTimeout: 30_000 });
-
-async function dispatchByLabel(label, eventName, payload) {
-    const element = await screen.findByLabelText(label);
-    await act(async () => void fireEvent(element, eventName, payload));
-}
+const dispatchByLabel = async (label, ...event) => dispatchEvent(await screen.findByLabelText(label), ...event);
 
 /** Types `typed`, and presses Return, which the keyboard reports together with its correction. */
 async function submitWithAutocorrect(label, typed, corrected) {
@@ -21,8 +14,7 @@ async function submitWithAutocorrect(label, typed, corrected) {
 const getItemNames = () => screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
 
 beforeEach(async () => {
-    const Root = createApp({ ...adapters, storage: new MemoryStorage() });
-    await renderAsync(<Root />);
+    await launchApp();
     await dispatchByLabel('Lists', 'press');
     await dispatchByLabel('New note', 'press');
 });

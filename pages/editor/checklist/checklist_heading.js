@@ -17,7 +17,7 @@ export default memo(function ChecklistHeading({ heading, isOpen, isChosen, readO
     const { attempt } = useOverlays();
     const title = truncateWords(getHeadingTitle(heading));
     const label = (
-        <Label role="heading" aria-level={2} tone="accent" style={writing}>
+        <Label role="heading" tone="accent" style={writing}>
             {title}
         </Label>
     );

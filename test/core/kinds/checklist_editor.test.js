@@ -213,6 +213,7 @@ describe('dictation', () => {
 
     for (const [title, caret, expected] of [
         ['in the text view adds an item while the caret is untouched', null, '- [ ] milk\n- [ ] oat'],
+        ['in the text view never splits a box', 3, '- [ ] milk\n- [ ] oat'],
         ['in the text view goes to a caret that the writer set', 6, '- [ ] oat milk'],
     ]) {
         test(title, async () => {
