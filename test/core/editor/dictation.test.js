@@ -42,3 +42,10 @@ test('the last partial phrase is kept on an interruption, on leaving, and if the
         );
     }
 });
+
+test('discard ends with no text, and a later end adds none', () => {
+    const { discard, end, outcomes } = listen();
+    discard();
+    end();
+    assert.deepEqual(outcomes, [{ text: '', problem: null }]);
+});
