@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 
-const APP = ['index.js', 'App.js', 'palette.js', '{pages,components,contexts,core,device}/**'];
+const APP = ['index.js', 'App.js', 'palette.js', '{pages,components,contexts,core,device,modules}/**'];
 
 // Each layer, and all that it may import from the project besides itself.
 const LAYERS = {
@@ -13,7 +13,8 @@ const LAYERS = {
     components: ['contexts', 'core', 'palette.js'],
     contexts: ['core', 'palette.js'],
     'palette.js': [],
-    device: ['core'],
+    device: ['core', 'modules'],
+    modules: [],
     core: [],
     server: [],
 };
@@ -35,6 +36,25 @@ const zonesOf = (layers, outside = []) =>
     }));
 
 const NOT_IN_HERMES = 'Hermes lacks this, so it would pass in Node and crash on a phone.';
+const BROWSER_ONLY_PROPS = /^(inert|tabIndex|onMouse.*|onContextMenu|dataSet|aria-(current|haspopup|invalid|level))$/;
+const UNCHECKED_PATTERN = 'Build the pattern with `new RegExp` in core/, where a test checks it with hermesc.';
+const CORE_ONLY_REGEXP_RULE = { selector: '[callee.name="RegExp"]', message: UNCHECKED_PATTERN };
+const PHONE_SYNTAX_RULES = [
+    { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
+    {
+        selector: '[callee.property.name=/^match(All)?$/] > :matches(Literal:not([regex]), TemplateLiteral)',
+        message: UNCHECKED_PATTERN,
+    },
+    {
+        selector: `JSXAttribute[name.name=${BROWSER_ONLY_PROPS}]`,
+        message: 'This prop serves only a browser. Handle it in dev/.',
+    },
+    { selector: 'JSXAttribute[name.name="aria-live"]', message: 'iOS has no live regions. Use Announcement.' },
+    {
+        selector: 'JSXOpeningElement[name.name=/^(Switch|Slider|ActivityIndicator)$/] > [name.name=/^aria-/]',
+        message: 'This component drops aria-* props on a phone.',
+    },
+];
 
 export default defineConfig([
     { ignores: ['dist', 'android', 'ios', 'test-results', '**/.expo'] },
@@ -63,16 +83,15 @@ export default defineConfig([
                 { object: 'Intl', property: 'Segmenter', message: NOT_IN_HERMES },
                 { property: 'toSorted', message: NOT_IN_HERMES },
             ],
-            'no-restricted-syntax': [
-                'error',
-                { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
-                { selector: '[callee.name="RegExp"][arguments.1.value=/v/]', message: NOT_IN_HERMES },
-            ],
+            'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RULES, CORE_ONLY_REGEXP_RULE],
         },
     },
     {
         files: ['core/**'],
-        rules: { 'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*', 'node:*'] }] },
+        rules: {
+            'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RULES],
+            'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*', 'node:*'] }],
+        },
     },
     { files: ['{server,test,bench,dev,plugins}/**', '*.config.js'], languageOptions: { globals: globals.node } },
     { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
