@@ -1,6 +1,6 @@
 import { AccessibilityInfo, BackHandler, Keyboard, TextInput } from 'react-native';
 
-/** Focus, the caret and the back button. */
+/** Focus and the back button. */
 export const focus = {
     /** Puts the keyboard away, and returns the function that brings it back to the same field. */
     setAside() {
@@ -16,6 +16,4 @@ export const focus = {
         });
         return () => subscription.remove();
     },
-    caretAfter: (changeEvent) => changeEvent.nativeEvent.selection?.end,
-    select: (field, { start, end }) => field.setSelection(start, end),
 };

@@ -13,8 +13,6 @@ export const focus = {
         backHandlers.push(handle);
         return () => backHandlers.splice(backHandlers.indexOf(handle), 1);
     },
-    caretAfter: (changeEvent) => changeEvent.target.selectionEnd,
-    select: (field, { start, end }) => field.setSelectionRange(start, end),
 };
 
 const backHandlers = [];
