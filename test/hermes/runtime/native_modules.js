@@ -1,5 +1,6 @@
 import { addTimer, getTime, runGuarded } from './event_loop.js';
 import { nodeQueries, SCREEN_FRAME } from './fabric.js';
+import { fetchModule } from './network.js';
 import { fillRandom, HYBRID_OBJECT_FACTORIES, quickBase64 } from './quick_crypto.js';
 import { createRegistry, createStub, defineConstants, wrapInPromise } from './stubs.js';
 
@@ -76,6 +77,7 @@ export const expoModules = createRegistry({
     ExponentConstants: { manifest: {}, executionEnvironment: 'bare' },
     ExpoAsset: { downloadAsync: wrapInPromise((uri) => uri) },
     FileSystem: { cacheDirectory: 'file:///app/cache/', documentDirectory: 'file:///app/files/' },
+    ExpoFetchModule: fetchModule,
     ExpoClipboard: {
         getStringAsync: wrapInPromise(() => deviceState.clipboard),
         setStringAsync: wrapInPromise((text) => {

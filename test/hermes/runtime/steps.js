@@ -3,6 +3,7 @@
 import { FRAME_MS, getTime, waitFor } from './event_loop.js';
 import { dispatchEvent, flattenNodes, getRootNodes } from './fabric.js';
 import { deviceState, expoModules } from './native_modules.js';
+import { queuedResponses, requestBodies } from './network.js';
 
 const MAX_QUOTED_LENGTH = 200;
 
@@ -45,6 +46,7 @@ const isStored = (text) =>
     Object.values(deviceState.databases)
         .flatMap(Object.values)
         .some((value) => value.includes(text));
+const isSent = (text) => requestBodies.some((body) => body.includes(text));
 
 function changeText(name, text) {
     const node = findTextInput(name);
@@ -80,12 +82,18 @@ export const STEPS = {
     speak: (transcript) =>
         expoModules.ExpoSpeechRecognition.emit('result', { isFinal: false, results: [{ transcript }] }),
     setAppState: (state) => globalThis.__rctDeviceEventEmitter.emit('appStateDidChange', { app_state: state }),
+    queueResponse: (route, body) => queuedResponses.set(route, body),
     wait: waitFor,
 
     expectVisible: findNode,
     expectAbsent: (name) => assertEqual(listVisible(getRootNodes()).filter((node) => hasName(node, name)).length, 0),
     expectValue: (name, text) => assertEqual(findTextInput(name).view.text, text),
     expectClipboard: (text) => assertEqual(deviceState.clipboard, text),
+    expectClipboardToInclude(text) {
+        if (!deviceState.clipboard.includes(text)) throw new Error(`The clipboard holds: ${deviceState.clipboard}`);
+    },
+    expectSent: (text) => assertEqual(isSent(text), true),
+    expectNotSent: (text) => assertEqual(isSent(text), false),
     expectStored: (text) => assertEqual(isStored(text), true),
     expectNotStored: (text) => assertEqual(isStored(text), false),
 };

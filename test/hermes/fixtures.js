@@ -1,0 +1,3 @@
+import { readFileSync } from 'node:fs';
+
+export const readFixture = (name) => JSON.parse(readFileSync(`test/fixtures/${name}.json`, 'utf8'));
