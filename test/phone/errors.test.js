@@ -68,6 +68,7 @@ describe('a screen that throws while rendering', () => {
 test.each([
     [new Error('database or disk is full (code 13 SQLITE_FULL)'), /^Free some storage/],
     [new Error('disk I/O error'), /^This phone’s storage reported an error/],
+    [new TypeError('undefined is not a function'), /^This is a fault in Bareleaf/],
 ])('a save that fails with %s says %s', async (error, expected) => {
     const write = jest.fn(storage.write);
     await app.launchApp({ storage: { ...storage, write } });

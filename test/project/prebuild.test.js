@@ -33,7 +33,7 @@ function readExtractionRules(tagName) {
 }
 
 before(() => {
-    for (const name of ['package.json', 'app.json', 'assets', 'plugins']) {
+    for (const name of ['package.json', 'app.json', 'assets', 'modules', 'plugins']) {
         cpSync(name, path.join(projectDirectory, name), { recursive: true });
     }
     symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
@@ -63,6 +63,12 @@ test('no iOS usage description is a library default', () => {
 test('iOS allows http only on the local network', () => {
     assert.match(readOutput(PLIST), /NSAllowsArbitraryLoads<\/key>\s*<false/);
     assert.match(readOutput(PLIST), /NSAllowsLocalNetworking<\/key>\s*<true/);
+});
+
+test('iOS links the module that checks for on-device recognition', () => {
+    const options = ['expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json'];
+    const { modules } = JSON.parse(execFileSync('npx', ['--no', '--', ...options], { cwd: projectDirectory }));
+    assert.ok(modules.some(({ pods }) => pods.some(({ podName }) => podName === 'OnDeviceSpeech')));
 });
 
 test('Android requests only the permissions in use', () => {
