@@ -25,7 +25,12 @@ function matchNote({ findMatch }, summary, text) {
         return { id, summary, isPhrase, match: { line: title, start, end, isInTitle: true, selection } };
     }
     const { line, start, end } = isLocked ? { line: null } : createExcerpt(text, inText);
-    return { id, summary, isPhrase: inText.isPhrase, match: { line, start, end, isInTitle: false, selection } };
+    return {
+        id,
+        summary,
+        isPhrase: inText.isPhrase,
+        match: { line, start, end, isInTitle: line === title, selection },
+    };
 }
 
 /** Whether a note that changed from the summary `previous` to `current` now hides text that it showed. */

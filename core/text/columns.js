@@ -11,7 +11,7 @@ const ZERO_WIDTH = /[\p{Mn}\p{Me}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifi
 const JOINED_EMOJI = /\u200D\p{Extended_Pictographic}\uFE0F?/gu;
 
 /** Returns the number of monospaced columns that `text` takes. An emoji sequence takes two. */
-function getDisplayWidth(text) {
+export function getDisplayWidth(text) {
     if (!NOT_SINGLE_WIDTH.test(text)) return text.length;
     let total = 0;
     let width = 0;
@@ -41,7 +41,6 @@ export function alignColumns(text) {
     const columnWidths = [];
     const rows = rowIndexes.map((lineIndex) => {
         const cells = lines[lineIndex].slice(indent.length).trimEnd().split(CELL_SEPARATOR);
-        // A row's last cell is not padded, but it is as much a part of its column as the others.
         const widths = cells.map(getDisplayWidth);
         widths.forEach((width, column) => (columnWidths[column] = Math.max(columnWidths[column] ?? 0, width)));
         return { lineIndex, cells, widths };

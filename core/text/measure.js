@@ -1,6 +1,7 @@
 import { applyChange } from './change.js';
 import { getCharacterAt, getCharacterBefore } from './characters.js';
 import { lineNumberAt } from './lines.js';
+import { execFrom } from './pattern.js';
 
 export const CAP_BYTES = 1_048_576;
 
@@ -29,11 +30,6 @@ const COMMON_GAP_RUN = new RegExp(`[${COMMON_GAP}]*`, 'y');
 const COMMON_WORD_BATCH = new RegExp(`[${COMMON_GAP}]*(?:${COMMON_WORD})`.repeat(BATCH_WORD_COUNT), 'y');
 
 const encoder = new TextEncoder();
-
-function execFrom(pattern, text, offset) {
-    pattern.lastIndex = offset;
-    return pattern.exec(text);
-}
 
 function countWords(text) {
     for (let count = 0, offset = 0; ;) {

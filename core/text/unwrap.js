@@ -1,5 +1,6 @@
 // The tools that undo the line wrapping of a PDF or an e-mail.
 import { getQuotePrefix, hasMarker } from './markers.js';
+import { execFrom } from './pattern.js';
 
 // Korean is written with spaces between its words, so Hangul is not here.
 const UNSPACED = String.raw`[\p{sc=Han}\u3001-\u30FF\uFF01-\uFF9F]`;
@@ -13,14 +14,9 @@ const WORD_PART_BEFORE = new RegExp(`(?<=(${WORD_PART}))`, 'uy');
 const WORD_PART_AFTER = new RegExp(`(${WORD_PART})`, 'uy');
 const HYPHENS = '-\u2010\xAD';
 
-function matchAt(pattern, text, offset) {
-    pattern.lastIndex = offset;
-    return pattern.exec(text);
-}
-
 /** Returns the letters before the hyphen that ends `line`, or undefined if it ends otherwise. */
 function getHyphenatedEnding(line) {
-    return HYPHENS.includes(line[line.length - 1]) ? matchAt(WORD_PART_BEFORE, line, line.length - 1)?.[1] : undefined;
+    return HYPHENS.includes(line[line.length - 1]) ? execFrom(WORD_PART_BEFORE, line, line.length - 1)?.[1] : undefined;
 }
 
 const countQuoteMarks = (quotePrefix) => (quotePrefix === '' ? 0 : quotePrefix.split('>').length - 1);
@@ -55,7 +51,7 @@ function joinParagraphLines(text, join, isHeading) {
 function isUnspacedBreak(left, right) {
     if (right.charCodeAt(0) < FIRST_UNSPACED_CODE) return false;
     const ending = left.slice(-2);
-    return matchAt(UNSPACED_PAIR, ending + right.slice(0, 2), ending.length) !== null;
+    return execFrom(UNSPACED_PAIR, ending + right.slice(0, 2), ending.length) !== null;
 }
 
 export function joinWrappedLines(text, { isHeading } = {}) {
@@ -67,8 +63,8 @@ export function joinWrappedLines(text, { isHeading } = {}) {
 function collectHyphenatedForms(text) {
     const forms = new Set();
     for (const hyphen = /[-\u2010](?=[^\s-])/g; hyphen.test(text);) {
-        const first = matchAt(WORD_PART_BEFORE, text, hyphen.lastIndex - 1)?.[1];
-        const second = first && matchAt(WORD_PART_AFTER, text, hyphen.lastIndex)?.[1];
+        const first = execFrom(WORD_PART_BEFORE, text, hyphen.lastIndex - 1)?.[1];
+        const second = first && execFrom(WORD_PART_AFTER, text, hyphen.lastIndex)?.[1];
         if (second) forms.add(`${first}-${second}`.toLowerCase());
     }
     return forms;
@@ -79,11 +75,11 @@ export function mendHyphenatedWords(text, { noteText = text, isHeading } = {}) {
     let hyphenatedForms;
     function join(left, right) {
         const first = getHyphenatedEnding(left);
-        const second = first && matchAt(WORD_PART_AFTER, right, 0)?.[1];
+        const second = first && execFrom(WORD_PART_AFTER, right, 0)?.[1];
         if (!second) return null;
         hyphenatedForms ??= collectHyphenatedForms(noteText);
         const form = `${first}-${second}`;
-        const keepsHyphen = /-(?:[\p{Lu}\p{N}]|(?<=\d-))/u.test(form) || hyphenatedForms.has(form.toLowerCase());
+        const keepsHyphen = /-[\p{Lu}\p{N}]|\d-/u.test(form) || hyphenatedForms.has(form.toLowerCase());
         return keepsHyphen ? left : left.slice(0, -1);
     }
     return joinParagraphLines(text, join, isHeading);

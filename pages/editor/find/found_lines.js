@@ -4,11 +4,15 @@ import Label from '../../../components/label.js';
 import List from '../../../components/list.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useWritingStyle } from '../../../contexts/services_context.js';
+import { getDisplayWidth } from '../../../core/text/columns.js';
 import { firstFrom, rowStarts, rowText } from '../../../core/text/find.js';
 import { COLUMN, GUTTER } from '../../../palette.js';
 
-// The advance of the monospaced font, as a fraction of its size.
-const CHARACTER_WIDTH_RATIO = 0.6;
+/** Returns the advance of most characters of `text`, as a fraction of the font size. */
+function estimateCharacterWidth(text) {
+    const sample = text.slice(0, 1000);
+    return getDisplayWidth(sample) > 1.5 * sample.length ? 1 : 0.6;
+}
 
 const getRowIndex = (starts, offset) => firstFrom(starts, offset + 1) - 1;
 
@@ -23,8 +27,9 @@ export default function FoundLines({ text, matches, currentIndex, initialOffset,
     const listRef = useRef(null);
     const [viewHeight, setViewHeight] = useState(0);
     const [isLoaded, setLoaded] = useState(false);
+    const characterWidth = useMemo(() => estimateCharacterWidth(text), [text]);
     const textWidth = Math.min(width, COLUMN.maxWidth) - 2 * GUTTER;
-    const columnCount = Math.max(4, Math.floor(textWidth / (writing.fontSize * fontScale * CHARACTER_WIDTH_RATIO)));
+    const columnCount = Math.max(4, Math.floor(textWidth / (writing.fontSize * fontScale * characterWidth)));
     const starts = useMemo(() => rowStarts(text, columnCount), [text, columnCount]);
     const currentRow = currentIndex === -1 ? null : getRowIndex(starts, matches.starts[currentIndex]);
     const [initialRow] = useState(() => currentRow ?? getRowIndex(starts, initialOffset));

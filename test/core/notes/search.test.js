@@ -46,6 +46,11 @@ test('a match in the first line is marked in the title', async () => {
     assert.deepEqual(await findFirstMatch(device, 'shed'), expected);
 });
 
+test('a title that has one of the words is not repeated as the excerpt', async () => {
+    const { device } = await startWithNotes(['Old shed\nrake']);
+    assert.equal((await findFirstMatch(device, 'rake shed')).isInTitle, true);
+});
+
 test('an edit is seen by a query that missed the note before', async () => {
     const { device, ids } = await startWithNotes(['Shed\nrake']);
     assert.deepEqual(await findTitles(device, 'pelican'), []);
