@@ -9,7 +9,7 @@ import { createUnlockActions } from './note_actions/unlock_actions.js';
 
 function createNoteActions(services, overlays, navigation) {
     const { notebook, sessions, journalLock } = services;
-    const { present, notify, attempt } = overlays;
+    const { present, notify, dismissNotice, attempt } = overlays;
     const unlockActions = createUnlockActions(services, overlays);
     let isOpening = false;
 
@@ -20,6 +20,7 @@ function createNoteActions(services, overlays, navigation) {
     async function edit(getNote) {
         if (isOpening || !navigation.isFocused()) return;
         isOpening = true;
+        dismissNotice();
         const note = await attempt(getNote);
         isOpening = false;
         if (note) navigation[navigation.canGoBack() ? 'replace' : 'navigate']('Editor', { id: note.id });

@@ -1,5 +1,5 @@
 import { createChangedElsewhereError, UserFacingError } from '../errors.js';
-import { createKeyring, MissingKeyError, runWithRequestedKeys } from './keyring.js';
+import { createKeyring, runWithRequestedKeys } from './keyring.js';
 import { createLock, createUnlockedLock, decryptKeyPairs, isLocked } from './lock.js';
 import { changeNoteLock, completeLockedNote } from './lock_changes.js';
 import { createPasswordKey, derivePasswordKey, importPasswordKey } from './password_key.js';
@@ -74,17 +74,17 @@ export class Locks {
         return passwordKey;
     }
 
-    /** Finishes what was done to note `id` without its password. The note opens even if that can't be stored. */
+    /** Finishes what was done to note `id` without its password. A failure is only logged, unless the text needs another key. */
     async completeUnlock(id, keyring, requestKey) {
-        const { diagnostics, onUnlock } = this.#dependencies;
+        const { diagnostics, notebook, onUnlock } = this.#dependencies;
         const complete = async (transaction) => {
             await completeLockedNote(transaction);
             await (await transaction.getHistory()).reattachVersions();
             await onUnlock(transaction);
             transaction.lockNotice = undefined;
         };
-        await this.#update(id, keyring, requestKey, complete).catch((error) => {
-            if (error instanceof MissingKeyError) throw error;
+        await this.#update(id, keyring, requestKey, complete).catch(async (error) => {
+            if ((await notebook.readNote(id)).content.state === 'detached') throw error;
             diagnostics.recordError('locks.completeUnlock', error);
         });
     }

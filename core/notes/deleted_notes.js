@@ -35,8 +35,9 @@ export async function restoreDeletedText(transaction, changeTracker) {
         if (!version) continue;
         const keptWriteId = version.content?.writeId ?? INITIAL_WRITE_ID;
         const writeId = changeTracker.recordRestoration(transaction, keptWriteId);
+        const restoredWriteId = writeId === keptWriteId ? undefined : keptWriteId;
         const missingWriteId = keptWriteId === deletedWriteId ? undefined : deletedWriteId;
-        if (!(await restoreVersion(transaction, version, { writeId, missingWriteId }))) continue;
+        if (!(await restoreVersion(transaction, version, { writeId, restoredWriteId, missingWriteId }))) continue;
         if (entry === deletedEntry) history.removeEntries([entry]);
         return true;
     }
@@ -46,12 +47,14 @@ export async function restoreDeletedText(transaction, changeTracker) {
 /** If the note was restored by a device that never got its last text, and this device kept that text, writes it. */
 export async function supplyMissingText(transaction) {
     const { missingWriteId } = transaction.note.content;
-    if (!missingWriteId) return;
     const history = await transaction.getHistory();
     const entry = history.entries.findLast(({ reason }) => reason === 'deleted');
     const version = entry && (await history.readVersion(entry.number).catch(ignoreUnreadableText));
     if (version?.content?.writeId === missingWriteId)
-        await restoreVersion(transaction, version, { writeId: transaction.recordLocalWrite() });
+        await restoreVersion(transaction, version, {
+            writeId: transaction.recordLocalWrite(),
+            restoredWriteId: missingWriteId,
+        });
 }
 
 /**

@@ -20,7 +20,7 @@ export const isLive = ({ content }) => content.state !== 'deleted' && content.st
 
 /** Returns a live note's content without its metadata. */
 export function getStoredText({ content }) {
-    const { writeId, updatedAt, copies, title, ...storedText } = content;
+    const { writeId, restoredWriteId, missingWriteId, updatedAt, copies, title, ...storedText } = content;
     return storedText;
 }
 

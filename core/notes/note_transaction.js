@@ -155,10 +155,12 @@ export class NoteTransaction {
             Object.keys(localFields).some((name) => localFields[name] !== (previous[name] || undefined));
         if (!isChanged && !rebuildSummary) return { records, historyIndex: this.#history?.index };
 
-        const summary = {
-            ...(isNoteChanged || rebuildSummary ? createNoteSummary(this.note, previous.title) : previous),
-            ...localFields,
-        };
+        // A literal that starts with a spread would give each summary a hidden class of its own in V8.
+        const summary = Object.assign(
+            {},
+            isNoteChanged || rebuildSummary ? createNoteSummary(this.note, previous.title) : previous,
+            localFields,
+        );
         if (summary.isDeleted && !summary.deletedAt) {
             summary.title = undefined;
             if (this.#history) records.push([getViewStateKey(this.id), null]);

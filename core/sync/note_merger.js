@@ -6,13 +6,23 @@ import { restoreDeletedText, supplyMissingText } from '../notes/deleted_notes.js
 import { getStoredText, isLive } from '../notes/note.js';
 import { reconcileNote } from './reconcile.js';
 import { hasUnsentContent, isForked } from './sync_state.js';
-import { includesVector, includesWrite } from './version_vector.js';
+import { findWriterEntry, includesVector, includesWrite, parseWriteId } from './version_vector.js';
 
 /** Returns whether `base` is an ancestor of `remote`. It isn't if the server was restored, or replays an old record. */
 function isAncestor(base, remote, { revision }) {
     if (includesVector(remote.vector, base.vector)) return true;
     // Format 1 dropped old entries from vectors, but a later revision that ends in a write unknown to `base` follows it.
     return revision !== undefined && remote.vector.length > 0 && !includesWrite(base.vector, remote.vector.at(-1));
+}
+
+/** Returns whether `remote` lacks a text, and no device but the one that restored it has written since `local`. */
+function isOnlyRestoration({ content, vector }, local) {
+    if (!content.missingWriteId) return false;
+    const restorerEntry = findWriterEntry(vector, parseWriteId(content.writeId).writer);
+    return includesVector(
+        local.vector,
+        vector.filter((entry) => entry !== restorerEntry),
+    );
 }
 
 function getLockNotice(previousLock, lock) {
@@ -32,7 +42,7 @@ export class NoteMerger {
 
     /** Takes in `remote`, the server's `revision` of the note. */
     async mergeRemoteNote(transaction, remote, revision) {
-        const { syncState, damage } = transaction;
+        const { note: previous, syncState, damage } = transaction;
         if (damage) {
             // A record that may only be unreadable for now must not be overwritten while it holds unsent text.
             if (damage.status === 'unreadable' && hasUnsentContent(syncState)) return;
@@ -51,7 +61,7 @@ export class NoteMerger {
         if (hasLocalNote) ({ equalsRemote } = await this.#reconcileWithServer(transaction, remote));
         else await transaction.replaceNote(remote);
         this.#changeTracker.recordMerge(transaction, { remote, revision, equalsRemote });
-        await supplyMissingText(transaction);
+        if (previous && isOnlyRestoration(remote, previous)) await supplyMissingText(transaction);
         if (transaction.notice === 'merged') await this.combineIfEnabled(transaction);
     }
 

@@ -3,9 +3,14 @@ import { decodeCiphertext, decrypt, encrypt, IV_BYTES, utf8 } from '../lock/ciph
 import { isValidNote } from '../notes/note.js';
 import { CURRENT_FORMAT, upgradeNote } from '../storage/migrations/migrations.js';
 
+/** Returns `count` random IVs from one native call. Each may be used only once. */
+export function createIvs(crypto, count) {
+    const bytes = crypto.randomBytes(count * IV_BYTES);
+    return Array.from({ length: count }, (_, index) => bytes.slice(index * IV_BYTES, (index + 1) * IV_BYTES));
+}
+
 /** Returns base64 of a random IV followed by the ciphertext. `id` is associated data, which binds it to one record. */
-export async function encryptPayload(crypto, key, id, noteJson) {
-    const iv = crypto.randomBytes(IV_BYTES);
+export async function encryptPayload(crypto, key, id, noteJson, iv = crypto.randomBytes(IV_BYTES)) {
     const plaintext = `{"format":${CURRENT_FORMAT},"note":${noteJson}}`;
     const ciphertext = await encrypt(crypto, key, { iv, additionalData: utf8(id) }, plaintext);
     const bytes = new Uint8Array(IV_BYTES + ciphertext.length);

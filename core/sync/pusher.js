@@ -2,7 +2,7 @@ import { UserFacingError } from '../errors.js';
 import { isLive } from '../notes/note.js';
 import { getStoredSize } from '../notes/note_summary.js';
 import { createQueue, inBatches } from '../queue.js';
-import { encryptPayload } from './payload.js';
+import { createIvs, encryptPayload } from './payload.js';
 
 const BATCH_LIMITS = { count: 256, weight: 1_500_000, weigh: getStoredSize };
 const SLICE_LIMITS = { count: 64, weight: 500_000, weigh: ({ summary }) => getStoredSize(summary) };
@@ -82,17 +82,18 @@ export class Pusher {
     async #encryptBatch(summaries) {
         const { notebook, crypto, cipherKey, yieldOrAbort } = this.#dependencies;
         const changes = [];
-        const encryptNote = async ({ summary, note, json = JSON.stringify(note) }) => ({
+        const encryptNote = async ({ summary, note, json = JSON.stringify(note) }, iv) => ({
             note,
             syncState: summary.sync,
-            payload: await encryptPayload(crypto, cipherKey, note.id, json),
+            payload: await encryptPayload(crypto, cipherKey, note.id, json, iv),
         });
         await notebook.readNotes(summaries, async (items) => {
             for (const slice of inBatches(
                 items.filter(({ summary, note }) => note && summary.isPending),
                 SLICE_LIMITS,
             )) {
-                changes.push(...(await Promise.all(slice.map(encryptNote))));
+                const ivs = createIvs(crypto, slice.length);
+                changes.push(...(await Promise.all(slice.map((item, index) => encryptNote(item, ivs[index])))));
                 await yieldOrAbort();
             }
         });

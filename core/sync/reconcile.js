@@ -20,6 +20,14 @@ function compareWrites({ base, local, remote, isForked }, getWriteId) {
 
 const hasSameText = (a, b) => isLive(a) && isLive(b) && isSameStoredText(a.content, b.content);
 
+/** Returns whether the write of `note` only repeats the text of `base`, or restores a text that `other` has seen. */
+function hasNoNewText(note, other, base) {
+    const { restoredWriteId } = note.content;
+    const isKnownRestoration =
+        restoredWriteId && !other.content.restoredWriteId && includesWrite(other.vector, restoredWriteId);
+    return Boolean(isKnownRestoration || (base && hasSameText(base, note)));
+}
+
 /** Returns whether the local one of two concurrent writes probably descends from the remote one, `remoteId`. */
 function isLocalProbablyNewer({ base, local, remote, isForked }, remoteId) {
     if (isForked) return includesWrite(local.vector, remoteId);
@@ -56,8 +64,8 @@ function chooseText(notes, lock) {
 
     if (!isLive(local) && !isLive(remote)) return { winner: local.content.state === 'erased' ? local : remote };
     if (!isLive(local) || !isLive(remote)) return { winner: isLive(local) ? local : remote, notice: 'revived' };
-    if (hasSameText(local, remote) || (base && hasSameText(base, local))) return { winner: remote };
-    if (base && hasSameText(base, remote)) return { winner: local };
+    if (hasSameText(local, remote) || hasNoNewText(local, remote, base)) return { winner: remote };
+    if (hasNoNewText(remote, local, base)) return { winner: local };
     const isOnlyLocalLocked = isLocked(local.lock) && !isLocked(remote.lock);
     const localWins = isOnlyLocalLocked || isLocalProbablyNewer(notes, remote.content.writeId);
     return { winner: localWins ? local : remote, loser: localWins ? remote : local, notice: 'merged' };

@@ -191,7 +191,9 @@ export class Sync extends Observable {
         run.needsRepair = false;
         if (run.pushCount++ === 0) this.emit();
         if (needsRepair) await this.#dependencies.engine.repairNotes(puller);
-        await Promise.all([pusher.pushChanges('small').then(afterSmallNotes), pusher.pushChanges('large')]);
+        await pusher.pushChanges('small');
+        afterSmallNotes?.();
+        await pusher.pushChanges('large');
         if (--run.pushCount > 0 || run !== this.#run) return;
         if (puller.storeError) throw puller.storeError;
         this.progress = null;

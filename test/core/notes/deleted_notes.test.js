@@ -115,6 +115,18 @@ testInBothOrders('a note that was locked and deleted comes back locked', async (
     assert.deepEqual([tablet.storage.holds('pelican'), await phone.text(id, 'moss')], [false, 'pelican again']);
 });
 
+testInBothOrders('a delete that was undone is no rival to another device’s edit', async (context, syncBoth) => {
+    const fleet = await startFleetWithNote(context, 'plan');
+    const { phone, tablet, id } = fleet;
+    await phone.deletedNotes.markDeleted(id);
+    await syncOnce(phone);
+    await phone.deletedNotes.restoreNote(id);
+    await tablet.edit(id, 'new plan');
+    await syncBoth(fleet);
+    for (const device of [phone, tablet])
+        assert.deepEqual([await device.text(id), device.getSummary(id).hasConflict], ['new plan', undefined]);
+});
+
 testInBothOrders('a delete holds against a flag', async (context, syncBoth) => {
     const fleet = await startFleetWithNote(context, 'walnut');
     await fleet.phone.deletedNotes.markDeleted(fleet.id);
