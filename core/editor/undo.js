@@ -40,7 +40,12 @@ export class UndoHistory {
                 after,
             });
         } else {
-            this.#done.push({ from, removed: detach(text.slice(from, to)), inserted: detach(insert), before, after });
+            // A slice that is nearly its whole text retains little else, so copying it would only cost time.
+            const isWholeText = text.length - (to - from) < Math.max(to - from, insert.length) / 100;
+            const [removed, inserted] = [text.slice(from, to), insert].map((part) =>
+                isWholeText ? part : detach(part),
+            );
+            this.#done.push({ from, removed, inserted, before, after });
             this.#dropOldestSteps();
         }
         this.#undone = [];

@@ -1,24 +1,27 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/button.js';
 import ButtonRow from '../../components/button_row.js';
 import Field from '../../components/field.js';
 import Label from '../../components/label.js';
+import LockCover from '../../components/lock_cover.js';
 import Sheet from '../../components/sheet.js';
 import Touchable from '../../components/touchable.js';
+import { useObserved } from '../../contexts/services_context.js';
 import { findLineOffset, listHeadings } from '../../core/editor/outline.js';
 import { formatNumber } from '../../core/text/plural.js';
 import { MONO, ROW, TARGET } from '../../palette.js';
 
 const HEADING_PAGE_SIZE = 100;
 
-/** Closes with the chosen offset of `text`. */
-export default function GoToSheet({ text, lineCount, onClose }) {
+/** Closes with the chosen offset of the note's text. */
+export default function GoToSheet({ note, onClose }) {
+    const text = useObserved(note, () => note.text);
     const headings = useMemo(() => listHeadings(text), [text]);
     const [shownCount, setShownCount] = useState(HEADING_PAGE_SIZE);
     const [lineInput, setLineInput] = useState('');
     const [error, setError] = useState(null);
-    const lineRange = `1 to ${formatNumber(lineCount)}`;
+    const lineRange = `1 to ${formatNumber(note.buffer.counts.lines)}`;
 
     function goToLine() {
         const offset = findLineOffset(text, Number(lineInput.replace(/[\s,]/g, '')));
@@ -46,7 +49,7 @@ export default function GoToSheet({ text, lineCount, onClose }) {
             <Label type="detail" tone="muted">
                 {headings.length > 0 ? 'Headings' : 'Lines that start with # are listed here.'}
             </Label>
-            <View>
+            <LockCover note={note}>
                 {headings.slice(0, shownCount).map(({ title, lineNumber, offset }) => (
                     <Touchable key={offset} style={styles.heading} onPress={() => onClose(offset)}>
                         <Label numberOfLines={1} style={styles.title}>
@@ -57,7 +60,7 @@ export default function GoToSheet({ text, lineCount, onClose }) {
                         </Label>
                     </Touchable>
                 ))}
-            </View>
+            </LockCover>
             {headings.length > shownCount && (
                 <Button title="Show more" look="quiet" onPress={() => setShownCount(shownCount + HEADING_PAGE_SIZE)} />
             )}

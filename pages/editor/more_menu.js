@@ -1,7 +1,7 @@
 import IconButton from '../../components/icon_button.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
-import { caretAt, clampOffset } from '../../core/text/change.js';
+import { caretAt } from '../../core/text/change.js';
 import GoToSheet from './go_to_sheet.js';
 
 /** `toolbarItems` are the toolbar's actions that have no button while the keyboard is up. */
@@ -26,8 +26,8 @@ export default function MoreMenu({
     useObserved(notebook, ({ summaries }) => summaries.get(id));
 
     async function goToOffset() {
-        const offset = await present(GoToSheet, { text: note.text, lineCount: note.buffer.counts.lines });
-        if (offset !== undefined) note.revealSelection(caretAt(clampOffset(note.text, offset)));
+        const offset = await present(GoToSheet, { note });
+        if (offset !== undefined) note.revealSelection(caretAt(offset));
     }
 
     /** The system's Paste lays out all of its text in the field before the app hears of it. This one does not. */

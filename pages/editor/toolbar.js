@@ -10,7 +10,14 @@ export default function Toolbar({ items }) {
     return (
         <View style={styles.bar}>
             {items.map(({ title, icon, disabled, run }) => (
-                <Touchable key={title} aria-label={title} disabled={disabled} style={styles.cell} onPress={run}>
+                <Touchable
+                    key={title}
+                    singleTap
+                    aria-label={title}
+                    disabled={disabled}
+                    style={styles.cell}
+                    onPress={run}
+                >
                     <Icon name={icon} />
                     <Label type="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
                         {title}

@@ -16,7 +16,7 @@ function NoteField({ fields, window, inputs, writtenText, writtenSelection, isCo
     const { attempt } = useOverlays();
     const input = useRef(null);
     // Android may measure an uncontrolled field by its stale `text` prop, so the content's own height is the minimum.
-    const [minHeight, setMinHeight] = useState(0);
+    const [contentHeight, setContentHeight] = useState(0);
 
     useLayoutEffect(() => {
         inputs.set(window, input.current);
@@ -41,7 +41,7 @@ function NoteField({ fields, window, inputs, writtenText, writtenSelection, isCo
             rejectResponderTermination={false}
             textAlignVertical="top"
             textBreakStrategy="simple"
-            style={[styles.field, style, { minHeight }]}
+            style={[styles.field, style, { minHeight: isControlled ? 0 : contentHeight }]}
             onChange={(event) => attempt(() => fields.handleChange(window, textViews.readChangeEvent(event)))}
             onSelectionChange={({ nativeEvent: { selection, text } }) =>
                 fields.handleSelectionChange(window, { selection, text })
@@ -49,7 +49,7 @@ function NoteField({ fields, window, inputs, writtenText, writtenSelection, isCo
             onFocus={() => fields.handleFocus(window)}
             onBlur={() => fields.handleBlur(window)}
             onContentSizeChange={
-                IS_ANDROID ? ({ nativeEvent }) => setMinHeight(nativeEvent.contentSize.height) : undefined
+                IS_ANDROID ? ({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height) : undefined
             }
         />
     );

@@ -16,7 +16,7 @@ const COLUMN_WIDTH_EM = 0.6;
 /** The note's text: one field, or for a long note a field for each window near the screen. */
 export default function TextView({ note, readOnly, wrapLines, fieldProps: { placeholder, ...fieldProps } }) {
     const styles = useStyles();
-    const { clock, textViews } = useServices();
+    const { clock, keyboard, textViews } = useServices();
     const { textViewRef, setTyping } = use(TextViewContext);
     const screen = useWindowDimensions();
     const writing = useWritingStyle();
@@ -54,8 +54,13 @@ export default function TextView({ note, readOnly, wrapLines, fieldProps: { plac
 
     useEffect(() => {
         setTyping(isFocused);
-        return () => setTyping(false);
-    }, [isFocused, setTyping]);
+        // Android's back button hides the keyboard but leaves the field focused.
+        const unsubscribe = keyboard.subscribe(() => setTyping(isFocused && keyboard.isVisible));
+        return () => {
+            unsubscribe();
+            setTyping(false);
+        };
+    }, [isFocused, keyboard, setTyping]);
 
     useEffect(() => {
         if (readOnly) inputs.get(fields.focusedWindow)?.blur();
