@@ -182,10 +182,10 @@ export class TextViewport extends Observable {
     }
 
     #revealColumn(offset) {
-        const { width, columnWidth } = this.geometry;
+        const { width } = this.geometry;
         const x = this.geometry.getColumnLeft(this.#note.text, offset);
-        const isVisible = x >= this.scrollX.value && x + columnWidth <= this.scrollX.value + width;
-        if (!isVisible) this.scrollX.scrollTo(Math.max(0, x - width / 2));
+        const isVisible = x >= this.scrollX.value && x <= this.scrollX.value + width * (1 - JUMP_FRACTION);
+        if (!isVisible) this.scrollX.scrollTo(Math.max(0, x - width * JUMP_FRACTION));
     }
 
     /** Each step needs exact positions, so it runs only once the view has measured the result of the step before. */

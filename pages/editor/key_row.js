@@ -1,4 +1,4 @@
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import IconButton from '../../components/icon_button.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { themed } from '../../contexts/palette_context.js';
@@ -10,8 +10,6 @@ import {
     moveLinesUp,
     outdent,
 } from '../../core/text/line_keys.js';
-
-const KEY_WIDTH = 44;
 
 const TEXT_KEYS = [
     { label: 'Caret left', icon: 'chevron-left', plan: moveCaretLeft },
@@ -38,27 +36,15 @@ export default function KeyRow({ note, hasTextKeys, toolsAction }) {
     );
     return (
         <View role="toolbar" style={styles.row}>
-            <ScrollView
-                horizontal
-                keyboardShouldPersistTaps="always"
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.textKeys}
-            >
-                {hasTextKeys &&
-                    TEXT_KEYS.map(({ label, icon, plan }) =>
-                        renderKey(label, icon, () => attempt(() => applyKey(plan))),
-                    )}
-            </ScrollView>
-            <View style={styles.row}>
-                {toolsAction && renderKey(toolsAction.title, toolsAction.icon, toolsAction.run)}
-                {renderKey('Hide keyboard', 'keyboard-close-outline', () => Keyboard.dismiss())}
-            </View>
+            {hasTextKeys &&
+                TEXT_KEYS.map(({ label, icon, plan }) => renderKey(label, icon, () => attempt(() => applyKey(plan))))}
+            {toolsAction && renderKey(toolsAction.title, toolsAction.icon, toolsAction.run)}
+            {renderKey('Hide keyboard', 'keyboard-close-outline', () => Keyboard.dismiss())}
         </View>
     );
 }
 
 const useStyles = themed((palette) => ({
-    row: { flexDirection: 'row', backgroundColor: palette.card },
-    textKeys: { flexGrow: 1 },
-    key: { flexGrow: 1, width: KEY_WIDTH },
+    row: { flexDirection: 'row', justifyContent: 'flex-end', backgroundColor: palette.card },
+    key: { flex: 1, maxWidth: '15%' },
 }));

@@ -6,7 +6,8 @@ import Touchable from '../../components/touchable.js';
 import { useCopy } from '../../components/use_copy.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { themed } from '../../contexts/palette_context.js';
-import { useObserved } from '../../contexts/services_context.js';
+import { useObserved, useServices } from '../../contexts/services_context.js';
+import { MAX_FIELD_SELECTION_LENGTH } from '../../core/editor/field_controller.js';
 import { caretAt, carrySelection } from '../../core/text/change.js';
 import { lineEnd, lineStart } from '../../core/text/lines.js';
 import { GUTTER, ROW, TARGET } from '../../palette.js';
@@ -19,7 +20,11 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
     const styles = useStyles();
     const { attempt } = useOverlays();
     const copy = useCopy();
-    const hasSelection = useObserved(note, ({ selection }) => selection.start < selection.end);
+    // Above the keyboard there is little room, and the system's menu serves any selection that the field holds.
+    const minLength = useObserved(useServices().keyboard, ({ isVisible }) =>
+        isVisible ? MAX_FIELD_SELECTION_LENGTH : 0,
+    );
+    const hasSelection = useObserved(note, ({ selection }) => selection.end - selection.start > minLength);
 
     useEffect(
         () =>
@@ -45,8 +50,12 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
 
     const buttons = [
         mark && { title: 'Select to here', run: selectToCaret },
-        !mark && { title: 'Copy', run: () => copy(note.text.slice(note.selection.start, note.selection.end)) },
-        !mark && !readOnly && { title: 'Delete', run: () => note.replaceSelection('') },
+        !mark && {
+            title: 'Copy',
+            label: 'Copy selection',
+            run: () => copy(note.text.slice(note.selection.start, note.selection.end)),
+        },
+        !mark && !readOnly && { title: 'Delete', label: 'Delete selection', run: () => note.replaceSelection('') },
         { title: 'Select all', run: () => finishSelecting({ start: 0, end: note.text.length }) },
     ].filter(Boolean);
     return (
@@ -58,8 +67,14 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
             )}
             <View style={ROW}>
                 <View style={styles.buttons}>
-                    {buttons.map(({ title, run }) => (
-                        <Touchable key={title} aria-label={title} style={styles.button} onPress={() => attempt(run)}>
+                    {buttons.map(({ title, label = title, run }) => (
+                        <Touchable
+                            key={title}
+                            singleTap
+                            aria-label={label}
+                            style={styles.button}
+                            onPress={() => attempt(run)}
+                        >
                             <Label type="title" tone="accent">
                                 {title}
                             </Label>

@@ -45,7 +45,7 @@ test.describe('at line 10,000 of 20,000', () => {
     test('a range of 9,000 lines can be selected and deleted', async ({ app }) => {
         await app.choose('More', 'Select lines');
         await goToLine(app, 18_999);
-        await app.press('Select to here', 'Delete');
+        await app.press('Select to here', 'Delete selection');
         await expectWholeText(app, TEXT.replace(/line 10000\n.*?(?=line 19000\n)/s, ''));
     });
 
