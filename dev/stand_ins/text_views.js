@@ -1,13 +1,19 @@
 const NOTE_FIELD = 'textarea[aria-label^="Note text"]';
 const EDIT_BUTTONS = '[role=toolbar], [aria-haspopup=menu], [aria-label=Undo], [aria-label=Redo]';
 
+// Setting a textarea's value forgets which end of its selection Shift and an arrow key extend.
+let selectionDirection;
+for (const type of ['selectionchange', 'keyup']) {
+    window.addEventListener(type, () => ({ selectionDirection } = document.activeElement), true);
+}
+
 export const textViews = {
     readChangeEvent: ({ target }) => ({
         text: target.value,
         selection: { start: target.selectionStart, end: target.selectionEnd },
     }),
 
-    setSelection: (input, { start, end }) => input.setSelectionRange(start, end, input.selectionDirection),
+    setSelection: (input, { start, end }) => input.setSelectionRange(start, end, selectionDirection),
 
     measureSize(view) {
         const { width, height } = view.getBoundingClientRect();
