@@ -92,13 +92,15 @@ test('a read-only note can be searched but not replaced in', async ({ app }) => 
     await expect(app.control('switch', 'Show replace')).toBeHidden();
 });
 
-test('Find remembers its query in the next note', async ({ app }) => {
+test('Find remembers its query in the next note, where typing replaces it', async ({ app, page }) => {
     await app.start('oak');
     await findText(app, 'oak');
     await app.press('Close find', 'Back');
     await app.start('red oak');
     await app.choose('More', 'Find');
     await expect(app.field('Find text')).toHaveValue('oak');
+    await page.keyboard.type('red');
+    await expect(app.field('Find text')).toHaveValue('red');
 });
 
 test('Find forgets a locked note’s query when that note closes', async ({ app }) => {

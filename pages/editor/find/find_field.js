@@ -10,20 +10,21 @@ export default function FindField({ ref, value, onChangeText, ...props }) {
     const { textViews } = useServices();
     const inputRef = useRef(null);
     const selectionRef = useRef(null);
-    const pendingCaretRef = useRef(null);
+    // A remembered value starts selected, so that typing replaces it.
+    const pendingSelectionRef = useRef(value === '' ? null : { start: 0, end: value.length });
 
     useImperativeHandle(ref, () => ({
         insertText(insert) {
             const { start, end } = selectionRef.current ?? caretAt(value.length);
-            selectionRef.current = pendingCaretRef.current = caretAt(Math.min(start, value.length) + insert.length);
+            selectionRef.current = pendingSelectionRef.current = caretAt(Math.min(start, value.length) + insert.length);
             inputRef.current.focus();
             onChangeText(applyChange(value, { from: start, to: end, insert }));
         },
     }));
 
     useLayoutEffect(() => {
-        if (pendingCaretRef.current) textViews.setSelection(inputRef.current, pendingCaretRef.current);
-        pendingCaretRef.current = null;
+        if (pendingSelectionRef.current) textViews.setSelection(inputRef.current, pendingSelectionRef.current);
+        pendingSelectionRef.current = null;
     }, [textViews, value]);
 
     return (

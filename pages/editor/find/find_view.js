@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Announcement from '../../../components/announcement.js';
 import Button from '../../../components/button.js';
@@ -7,6 +7,7 @@ import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useObserved } from '../../../contexts/services_context.js';
 import { useBackButton } from '../../../contexts/use_back_button.js';
+import { caretAt } from '../../../core/text/change.js';
 import { findMatches, firstFrom, replaceMatches } from '../../../core/text/find.js';
 import { formatNumber, plural } from '../../../core/text/plural.js';
 import { CORNER, GUTTER, ROW } from '../../../palette.js';
@@ -71,6 +72,8 @@ export default function FindView({ note, readOnly, onClose }) {
     const runReplacement = (replace) => note.text === text && attempt(replace);
 
     useBackButton(() => closeAtMatch(currentIndex));
+    // No selection shows here, so none may narrow what a tool acts on.
+    useEffect(() => void note.select(caretAt(note.selection.start)), [note]);
 
     return (
         <View style={styles.view}>
