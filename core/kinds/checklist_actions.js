@@ -8,12 +8,12 @@ import { arrangeSiblings, removeItems, transformRows } from './checklist_tree.js
 const countItems = (text) => progressOf(readChecklist(text));
 
 /** Whether the line at `index` is written as the list's name or as a heading. */
-function looksLikeHeading(lines, index) {
+function looksLikeHeading(lines, index, isAtNoteStart = true) {
     const line = lines[index];
     if (isBulleted(line)) return false;
     if (/^#+ /.test(line) || /[:：]$/.test(line.trimEnd())) return true;
-    if (index === 0) return lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
-    return (index === 1 || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
+    if (index === 0 && isAtNoteStart) return lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
+    return (index <= 1 || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
 }
 
 function makeItems(text, shouldSkip) {
@@ -22,10 +22,10 @@ function makeItems(text, shouldSkip) {
     );
 }
 
-function clearDone(text, { selected }) {
+function clearDone(text, { before }) {
     return transformRows(text, (rows) => {
         const kept = removeItems(rows, (row) => row.done);
-        return !selected && isHeadingPromoted(rows, kept) ? [readRow(''), ...kept] : kept;
+        return before === '' && isHeadingPromoted(rows, kept) ? [readRow(''), ...kept] : kept;
     });
 }
 
@@ -34,7 +34,8 @@ const MAKE_ITEMS = {
     title: 'Make items',
     icon: 'format-list-checkbox',
     byLine: true,
-    run: (text, { selected }) => makeItems(text, (lines, index) => !selected && looksLikeHeading(lines, index)),
+    run: (text, { selected, before }) =>
+        makeItems(text, (lines, index) => !selected && looksLikeHeading(lines, index, before === '')),
     report: (before, after) => `Made ${plural(countItems(after).total - countItems(before).total, 'item')}`,
 };
 

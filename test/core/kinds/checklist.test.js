@@ -11,11 +11,9 @@ import { awkwardText } from '../../support/texts.js';
 
 const after = (text, edit, ...rest) => applyChange(text, edit(text, ...rest));
 
-function run(title, text) {
-    const tool = [...KINDS.list.actions, ...KINDS.list.lineTools(text, caretAt(0))].find(
-        (each) => each.title === title,
-    );
-    return applyChange(text, planTool(tool, text, caretAt(0), { locale: 'en' }).change);
+function run(title, text, options) {
+    const tool = [...KINDS.list.actions, ...KINDS.list.lineTools(text)].find((each) => each.title === title);
+    return applyChange(text, planTool(tool, text, caretAt(0), { locale: 'en', ...options }).change);
 }
 
 test('reading any text as a checklist and writing it back changes nothing', () => {
@@ -84,6 +82,13 @@ for (const [title, behaviour, text, expected] of [
 ]) {
     test(`${title} ${behaviour}`, () => assert.equal(run(title, text), expected));
 }
+
+test('with Skip first line, Make items does not take the second line for the name', () => {
+    assert.equal(
+        run('Make items', 'Shop\nmilk\neggs\n* tea', { skipFirstLine: true }),
+        'Shop\n- [ ] milk\n- [ ] eggs\n- [ ] tea',
+    );
+});
 
 test('turning the checklist’s lines into items leaves its name', () => {
     assert.equal(MAKE_ITEMS_BELOW_NAME.run('Shop\nmilk\neggs'), 'Shop\n- [ ] milk\n- [ ] eggs');
