@@ -94,17 +94,30 @@ test('the cached file is deleted when a note is locked', async () => {
     assert.equal(phone.files.cache.size, 0);
 });
 
-test('the script in docs/formats.md decrypts a locked note', async (context) => {
-    const phone = await startDevice();
-    const id = await phone.create('shed word: pelican 語');
-    await phone.lock(id, 'café moss');
-
+/** Runs the script in docs/formats.md on a backup of `device`. */
+async function decryptWithManualScript(context, device, id, password) {
     const directory = mkdtempSync(path.join(tmpdir(), 'bareleaf-backup-'));
     context.after(() => rmSync(directory, { recursive: true }));
     const [, script] = /```js\n(.*?)```/s.exec(readFileSync('docs/formats.md', 'utf8'));
     writeFileSync(path.join(directory, 'decrypt_note.mjs'), script);
-    writeFileSync(path.join(directory, FILE_NAME), await exportJson(phone));
+    writeFileSync(path.join(directory, FILE_NAME), await exportJson(device));
+    const options = { cwd: directory, input: `${password}\n`, encoding: 'utf8', stdio: 'pipe' };
+    return execFileSync(process.execPath, ['decrypt_note.mjs', FILE_NAME, id], options);
+}
 
-    const options = { cwd: directory, input: 'cafe\u0301 moss\n', encoding: 'utf8', stdio: 'pipe' };
-    assert.equal(execFileSync(process.execPath, ['decrypt_note.mjs', FILE_NAME, id], options), 'shed word: pelican 語');
+test('the manual’s script decrypts a locked note', async (context) => {
+    const phone = await startDevice();
+    const id = await phone.create('shed word: pelican 語');
+    await phone.lock(id, 'café moss');
+    assert.equal(await decryptWithManualScript(context, phone, id, 'cafe\u0301 moss'), 'shed word: pelican 語');
 });
+
+for (const isUnlocked of [true, false]) {
+    test(`the manual’s script decrypts a journal entry that was encrypted ${isUnlocked ? 'with' : 'without'} the password`, async (context) => {
+        const phone = await startDevice();
+        await phone.journalLock.enable('moss');
+        if (!isUnlocked) phone.journalLock.lockNow();
+        const id = await phone.create('pelican', { kind: 'journal' });
+        assert.equal(await decryptWithManualScript(context, phone, id, 'moss'), 'pelican');
+    });
+}
