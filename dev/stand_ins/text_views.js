@@ -30,6 +30,11 @@ style.textContent = `
     [data-testid=note-scroll] div[dir] { unicode-bidi: plaintext; }`;
 document.head.append(style);
 
+// A browser scrolls an element into view when it gains focus. The text view decides that itself.
+HTMLTextAreaElement.prototype.focus = function focus(options) {
+    HTMLElement.prototype.focus.call(this, { preventScroll: this.matches(NOTE_FIELD), ...options });
+};
+
 // On a phone, a tap on a button leaves the focus in the text field.
 document.addEventListener('mousedown', (event) => {
     if (document.activeElement.matches(NOTE_FIELD) && event.target.closest(EDIT_BUTTONS)) event.preventDefault();

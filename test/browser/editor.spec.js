@@ -94,6 +94,14 @@ test('a read-only note’s kind cannot be changed', async ({ app }) => {
     await expect(app.button('Kind: Draft')).toBeDisabled();
 });
 
+test('Lock now closes an open locked note', async ({ app }) => {
+    await app.start('secret');
+    await app.choose('More', 'Lock');
+    await app.setPassword('moss');
+    await app.press('Lock now');
+    await app.lists(['Locked note']);
+});
+
 test.describe('with an on-screen keyboard', () => {
     test.beforeEach(async ({ app, page }) => {
         await page.goto('/?keyboard');

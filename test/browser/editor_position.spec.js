@@ -59,6 +59,15 @@ for (const [size, lineCount] of Object.entries({ short: 600, long: 9000 })) {
     });
 }
 
+test('a search result opens at its highlighted match, without focus', async ({ app, page }) => {
+    await pasteIntoNewNote(app, createNumberedLines(9000));
+    await app.press('Back');
+    await app.field('Search notes').fill('line 4321');
+    await app.rows.filter({ hasText: 'line 4321' }).click();
+    await expect(page.getByTestId('selection-highlight').filter({ hasText: 'line 4321' })).toBeInViewport();
+    await expect(app.editor).not.toBeFocused();
+});
+
 test('Go to jumps to a heading', async ({ app }) => {
     await pasteIntoNewNote(app, createNumberedLines(300).replace('line 150', '## Harvest'));
     await app.choose('More', 'Go to');

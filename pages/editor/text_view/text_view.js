@@ -97,13 +97,14 @@ export default function TextView({ note, readOnly, wrapLines, fieldProps: { plac
         );
     }
 
+    // On Android this follows the caret, but also jumps to the edge of a field that gains focus.
+    const scrollsChildToFocus = isFocused && snapshot.isFollowingCaret;
     const column = (
         <PositionedScrollView
             testID="note-scroll"
             position={viewport.scrollY}
             request={snapshot.scrollYRequest}
-            // On Android this follows the caret, but also jumps to the top of a field that gains focus.
-            scrollsChildToFocus={isFocused && snapshot.isFollowingCaret}
+            scrollsChildToFocus={scrollsChildToFocus}
             style={textWidth && { width: textWidth + 2 * GUTTER }}
             contentContainerStyle={[styles.growing, { paddingBottom }]}
             onScrollBeginDrag={() => viewport.handleDragStart()}
@@ -123,7 +124,12 @@ export default function TextView({ note, readOnly, wrapLines, fieldProps: { plac
             {wrapLines ? (
                 column
             ) : (
-                <PositionedScrollView horizontal position={viewport.scrollX} request={snapshot.scrollXRequest}>
+                <PositionedScrollView
+                    horizontal
+                    scrollsChildToFocus={scrollsChildToFocus}
+                    position={viewport.scrollX}
+                    request={snapshot.scrollXRequest}
+                >
                     {column}
                 </PositionedScrollView>
             )}
