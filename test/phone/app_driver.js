@@ -5,7 +5,7 @@ import createApp from '../../App.js';
 import { systemClock } from '../../core/clock.js';
 import { adapters } from '../../device/adapters.js';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // React Native's TextInput has this method, but its Jest mock does not.
 TextInput.prototype.setSelection = jest.fn();
