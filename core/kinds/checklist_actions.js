@@ -13,7 +13,8 @@ function looksLikeHeading(lines, index, isAtNoteStart = true) {
     if (isBulleted(line)) return false;
     if (/^#+ /.test(line) || /[:：]$/.test(line.trimEnd())) return true;
     if (index === 0 && isAtNoteStart) return lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
-    return (index <= 1 || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
+    const isBelowName = index === (isAtNoteStart ? 1 : 0);
+    return (isBelowName || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
 }
 
 function makeItems(text, shouldSkip) {
