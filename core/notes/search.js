@@ -1,5 +1,6 @@
 import { createPacer } from '../clock.js';
 import { inBatches } from '../queue.js';
+import { prepareVariantTable } from '../text/candidates.js';
 import { createExcerpt } from '../text/excerpt.js';
 import { compileSearchQuery, isNarrowerQuery } from '../text/search_query.js';
 import { getStoredSize } from './note_summary.js';
@@ -77,6 +78,7 @@ export class Search {
     async prepare() {
         const runCount = ++this.#runCount;
         await this.#notebook.loaded;
+        prepareVariantTable();
         const yieldIfDue = createPacer(this.#clock);
         for (const batch of inBatches(this.#notebook.listSummaries(), BATCH_LIMITS)) {
             if (runCount !== this.#runCount || !this.#hasCacheRoom(getStoredSize(batch[0]))) return;

@@ -39,14 +39,21 @@ function buildVariantTable() {
     const addVariant = (key, character) => table.get(key)?.push(character) ?? table.set(key, [character]);
     normalizedForms.forEach((normalized, index) => {
         if (normalized === characters[index]) return;
+        if (normalized.length === 1) return void addVariant(normalized, characters[index]);
         let previousBase = '';
-        for (const [base] of splitClusters(normalized)) {
+        for (const cluster of splitClusters(normalized)) {
+            const base = getCharacterAt(cluster, 0);
             addVariant(base, characters[index]);
             if (previousBase) addVariant(previousBase + base, characters[index]);
             previousBase = base;
         }
     });
     return table;
+}
+
+/** Builds the table unless it exists, so that the first query need not wait for it. */
+export function prepareVariantTable() {
+    variantTable ??= buildVariantTable();
 }
 
 const escapeCode = (code) => `\\u${code.toString(16).padStart(4, '0')}`;
@@ -79,6 +86,6 @@ function compileClusters([cluster, ...rest]) {
 
 /** Returns a global pattern that matches wherever text that normalises to `needle` can start. */
 export function compileCandidatePattern(needle) {
-    variantTable ??= buildVariantTable();
+    prepareVariantTable();
     return new RegExp(compileClusters(splitClusters(needle).slice(0, MAX_PREFIX_LENGTH)), 'g');
 }

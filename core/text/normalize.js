@@ -17,11 +17,11 @@ const VOWEL_POINT =
     /[\u0591-\u05BD\u05BF\u05C1\u05C2\u05C4\u05C5\u05C7\u0610-\u061A\u0640\u064B-\u0652\u0656-\u065F\u0670\u0730-\u074A]/g;
 
 function createLetterReplacer(replacements) {
-    const pattern = new RegExp(Object.keys(replacements).join('|'), 'g');
+    const pattern = new RegExp(`[${Object.keys(replacements).join('')}]`, 'g');
     return (text) => text.replace(pattern, (letter) => replacements[letter]);
 }
 
-const replaceCaseVariants = createLetterReplacer({ 'i\u0307': 'i', ı: 'i', ß: 'ss', ς: 'σ' });
+const replaceCaseVariants = createLetterReplacer({ ı: 'i', ß: 'ss', ς: 'σ' });
 // prettier-ignore
 const replaceMarkedLetters = createLetterReplacer({
     ł: 'l', ø: 'o', đ: 'd', ð: 'd', ħ: 'h', ŧ: 't', ƀ: 'b', ǥ: 'g', ɨ: 'i', ʉ: 'u', ƶ: 'z', æ: 'ae', œ: 'oe',
@@ -41,7 +41,7 @@ function removeOptionalMarks(decomposed) {
 export function normalizeForSearch(text, sensitivity) {
     const decomposed = straightenQuotes(text.replace(INVISIBLE, '').normalize('NFKD')).replaceAll('\u02BC', "'");
     if (sensitivity === 'variant') return decomposed;
-    const caseless = replaceCaseVariants(decomposed.toLowerCase());
+    const caseless = replaceCaseVariants(decomposed.toLowerCase().replaceAll('i\u0307', 'i'));
     return sensitivity === 'accent' ? caseless : removeOptionalMarks(caseless).replaceAll('\t', ' ');
 }
 
