@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { useObserved, useServices } from '../contexts/services_context.js';
 import { TapGuardContext } from '../contexts/tap_guard_context.js';
 import { DOUBLE_TAP_RADIUS, TapGuard } from '../core/tap_guard.js';
+
+// Touch coordinates are not mirrored in a right-to-left layout, whereas the `left` style is.
+const LEFT_EDGE = I18nManager.isRTL ? 'end' : 'start';
 
 /** Provides the TapGuard. A transparent view absorbs blocked touches, so native fields, switches and menus miss them too. */
 export default function TapGuardHost({ children }) {
@@ -17,7 +20,7 @@ export default function TapGuardHost({ children }) {
                     <View
                         testID="tap-blocker"
                         collapsable={false}
-                        style={[styles.blocker, { left: point.x, top: point.y }]}
+                        style={[styles.blocker, { [LEFT_EDGE]: point.x, top: point.y }]}
                     />
                 </View>
             )}
@@ -26,8 +29,7 @@ export default function TapGuardHost({ children }) {
 }
 
 const styles = StyleSheet.create({
-    // Touch coordinates are not mirrored in a right-to-left layout, whereas `left` is.
-    overlay: { direction: 'ltr', overflow: 'hidden', pointerEvents: 'box-none' },
+    overlay: { overflow: 'hidden', pointerEvents: 'box-none' },
     blocker: {
         position: 'absolute',
         width: 2 * DOUBLE_TAP_RADIUS,
