@@ -68,6 +68,19 @@ export const turboModules = createRegistry({
     EXDevLauncher: null,
 });
 
+/** A file or directory that never exists, and discards what is written to it. */
+class FileSystemEntry {
+    exists = false;
+
+    constructor(uri) {
+        this.uri = uri;
+    }
+
+    validatePath() {}
+    create() {}
+    write() {}
+}
+
 const createHexDigit = () => Math.floor(Math.random() * 16).toString(16);
 const endRecognition = () => void addTimer(() => expoModules.ExpoSpeechRecognition.emit('end'));
 
@@ -76,7 +89,12 @@ export const expoModules = createRegistry({
     ExpoUpdates: null,
     ExponentConstants: { manifest: {}, executionEnvironment: 'bare' },
     ExpoAsset: { downloadAsync: wrapInPromise((uri) => uri) },
-    FileSystem: { cacheDirectory: 'file:///app/cache/', documentDirectory: 'file:///app/files/' },
+    FileSystem: {
+        cacheDirectory: 'file:///app/cache/',
+        documentDirectory: 'file:///app/files/',
+        FileSystemFile: FileSystemEntry,
+        FileSystemDirectory: FileSystemEntry,
+    },
     ExpoFetchModule: fetchModule,
     ExpoClipboard: {
         getStringAsync: wrapInPromise(() => deviceState.clipboard),
