@@ -60,6 +60,7 @@ function hasValidContent(note) {
     const { content, lock } = note;
     if (!isWriteId(content?.writeId) || !isTime(content.updatedAt) || !isOptional(content.title, 'string'))
         return false;
+    if (!isOptional(content.restoredWriteId, 'string')) return false;
     if (content.copies !== undefined && !(Number.isSafeInteger(content.copies) && content.copies > 0)) return false;
     return !isLive(note) || (isValidStoredText(content) && isLocked(lock) === (content.state !== 'plaintext'));
 }

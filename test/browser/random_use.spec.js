@@ -1,6 +1,7 @@
 // A model-based test: each action drives the app and updates `model`, the expected state.
 // `model.notes` holds `{ title, text, kind, pinned, locked }`, and `model.openNote` is the note in the editor, or null.
-import { LINE_TOOLS } from '../../core/text/tools.js';
+import { KINDS } from '../../core/kinds/kinds.js';
+import { caretAt } from '../../core/text/change.js';
 import { seeded } from '../support/random.js';
 import { expect, test } from './fixtures.js';
 
@@ -13,6 +14,11 @@ const PASTES = [
     { input: '\n- [ ] تفاح\n- [x] 林檎', expected: '\n- [ ] تفاح\n- [x] 林檎' },
 ];
 
+/** Presses the button `name`, half of the time with a second tap on the same point, whatever is there by then. */
+async function pressOnceOrTwice({ app, random }, name) {
+    await app.button(name)[random.chance(0.5) ? 'dblclick' : 'click']({ delay: 30 });
+}
+
 async function showTextView({ app, model }) {
     if (model.openNote.kind === 'List') await app.tab('Text');
 }
@@ -23,7 +29,6 @@ async function expectModelText({ app, model }) {
 }
 
 async function undoIfChanged({ app, model }) {
-    await expect(app.page.getByRole('alert')).toBeVisible();
     await showTextView({ app, model });
     if ((await app.editor.inputValue()) !== model.openNote.text) await app.press('Undo');
 }
@@ -35,8 +40,8 @@ async function openNote({ app, model }, note) {
     model.openNote = note;
 }
 
-async function closeNote({ app, model }) {
-    await app.press('Back');
+async function closeNote({ app, model, random }) {
+    await pressOnceOrTwice({ app, random }, 'Back');
     model.openNote = null;
 }
 
@@ -71,14 +76,20 @@ async function pasteText({ app, model, random }) {
 }
 
 async function runToolAndUndo({ app, model, random }) {
-    await app.press('Tools', random.pick(LINE_TOOLS).title);
+    const tools = KINDS[model.openNote.kind === 'List' ? 'list' : 'draft'].lineTools(model.openNote.text, caretAt(0));
+    await pressOnceOrTwice({ app, random }, 'Tools');
+    await pressOnceOrTwice({ app, random }, random.pick(tools).title);
+    await pressOnceOrTwice({ app, random }, 'Close tools');
     await undoIfChanged({ app, model });
 }
 
-async function replaceAllAndUndo({ app, model }) {
+async function replaceAllAndUndo({ app, model, random }) {
     await app.choose('More', 'Find');
     await app.field('Find text').fill('O');
-    await app.press('Replace all', 'Close find');
+    await app.control('switch', 'Show replace').check();
+    await app.field('Replace with').fill('oo');
+    await pressOnceOrTwice({ app, random }, 'Replace all');
+    await pressOnceOrTwice({ app, random }, 'Close find');
     await undoIfChanged({ app, model });
 }
 
@@ -92,18 +103,55 @@ async function togglePin({ app, model }) {
     model.openNote.pinned = !model.openNote.pinned;
 }
 
-const visitHistory = ({ app }) => app.press('History', 'Back');
+async function visitHistory(context) {
+    await pressOnceOrTwice(context, 'History');
+    await pressOnceOrTwice(context, 'Back');
+}
+
+const toggleWrapping = ({ app }) => app.choose('More', 'Wrap lines');
+
+async function goToEdge({ app, random }) {
+    await app.choose('More', 'Go to');
+    await pressOnceOrTwice({ app, random }, random.pick(['Top', 'End']));
+}
+
+async function addListItem({ app, model, random }) {
+    if (model.openNote.kind !== 'List') return;
+    const words = `item ${random.below(1_000_000)}`;
+    await app.tab('Checklist');
+    await app.field('Add item').fill(words);
+    await app.field('Add item').press('Enter');
+    await app.tab('Text');
+    const text = await app.editor.inputValue();
+    expect(text.replace(`\n- [ ] ${words}`, '')).toBe(model.openNote.text);
+    expect(text).toContain(words);
+    model.openNote.text = text;
+}
+
+async function deleteAndRestore({ app, model, random }) {
+    await app.choose('More', 'Delete');
+    await pressOnceOrTwice({ app, random }, 'Delete');
+    await app.sees('Note deleted');
+    if (random.chance(0.5)) {
+        await pressOnceOrTwice({ app, random }, 'Undo');
+    } else {
+        await app.press('Settings', 'Recently deleted');
+        await pressOnceOrTwice({ app, random }, 'Restore');
+        await app.press('Back', 'Back');
+    }
+    await openNote({ app, model }, model.openNote);
+}
 
 async function backgroundAndResume({ app }) {
     await app.setForeground(false);
     await app.setForeground(true);
 }
 
-async function toggleLock({ app, model }) {
+async function toggleLock({ app, model, random }) {
     if (model.openNote.locked) {
         await app.choose('More', 'Remove lock');
         await app.field('Current password').fill(PASSWORD);
-        await app.press('Remove lock');
+        await pressOnceOrTwice({ app, random }, 'Remove lock');
     } else {
         await app.choose('More', 'Lock');
         await app.setPassword(PASSWORD, { showTitle: true });
@@ -125,6 +173,10 @@ const EDITOR_ACTIONS = [
     changeKind,
     togglePin,
     visitHistory,
+    toggleWrapping,
+    goToEdge,
+    addListItem,
+    deleteAndRestore,
     backgroundAndResume,
     toggleLock,
 ];
@@ -144,6 +196,9 @@ for (let seed = 0; seed < ACTION_COUNT / ACTIONS_PER_SEED; seed++) {
 
         if (model.openNote) await closeNote(context);
         await restartApp(context);
+        expect(Object.keys(await app.storage()).filter((key) => key.startsWith('note:'))).toHaveLength(
+            model.notes.length,
+        );
         for (const note of model.notes) {
             await openNote(context, note);
             await expectModelText(context);

@@ -38,7 +38,10 @@ export async function tour(app, { dark, fontSize = 16, serverUrl }, look) {
     await visit('search', () => app.field('Search notes').fill('drill'));
     await visit('checklist', open('Groceries'), 'Edit lemons');
     await visit('list-tools', 'Tools');
-    await visit('editor', 'Cancel', 'Back', open('pasted from'), 'Tools', 'Trim spaces');
+    await visit('tools', 'Close tools', 'Back', open('pasted from'), () => app.select(0), 'Tools', 'Trim spaces');
+    await visit('go-to', 'Close tools', more('Go to'));
+    await visit('insert-snippet', 'Cancel', more('Insert snippet'));
+    await visit('editor', 'Cancel');
     await visit('menu', 'Copy all', 'Share', 'Duplicate', 'More');
     await visit(
         'find',
@@ -47,7 +50,8 @@ export async function tour(app, { dark, fontSize = 16, serverUrl }, look) {
     );
     await visit('read-only', 'Close find', more('Read-only'));
     await visit('history', 'History', () => app.versions.first().waitFor());
-    await visit('changes', () => app.versions.first().click(), tab('Changes'));
+    await visit('version', () => app.versions.first().click());
+    await visit('changes', tab('Changes'));
     await visit('lock', 'Back', 'Back', more('Lock'), 'Lock note');
     await visit(
         'unlock',
@@ -57,7 +61,10 @@ export async function tour(app, { dark, fontSize = 16, serverUrl }, look) {
         () => app.unlock('nope'),
         () => app.sees('Incorrect password'),
     );
-    await visit('settings', 'Cancel', 'Settings');
+    await visit('lock-journal', 'Cancel', () => app.field('Search notes').fill(''), tab('Journal'), 'Lock journal');
+    await visit('deleted', 'Cancel', tab('Lists'), () => app.hold('Groceries', 'Delete'), 'Delete');
+    await visit('recently-deleted', 'Settings', 'Recently deleted', () => app.button('Restore').waitFor());
+    await visit('settings', 'Back');
     await visit('backup', 'Export backup', () => app.words('About').scrollIntoViewIfNeeded());
     await visit(
         'sync-setup',

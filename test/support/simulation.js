@@ -49,9 +49,11 @@ class Simulation {
     /** Texts that the writer saw and then edited. */
     replacedTexts = new Set();
     restoredTexts = new Set();
-    /** The ids of notes that the writer deleted, or erased, on a device that was in the notebook. */
+    /** The ids of notes that the writer deleted on a device that was in the notebook. */
     deletedIds = new Set();
     erasedIds = new Set();
+    /** A note that was erased on one device alone returns without the edits which that device had not sent. */
+    locallyErasedIds = new Set();
     #idsByText = new Map();
     #wordCount = 0;
     #random;
@@ -209,6 +211,7 @@ class Simulation {
         if (!summary) return;
         if (this.#random.chance(0.3)) {
             this.erasedIds.add(summary.id);
+            if (!device.deletedNotes.isErasureSynced(summary)) this.locallyErasedIds.add(summary.id);
             return device.deletedNotes.eraseDeletedNote(summary.id);
         }
         await device.deletedNotes.restoreNote(summary.id);
@@ -249,7 +252,10 @@ async function checkOutcome(simulation) {
         );
         for (const { id, isLocked, isDeleted, sync } of device.notebook.summaries.values()) {
             const { text, versionTexts } = await readAllTexts(device, id);
-            const isOutdated = simulation.replacedTexts.has(text) && !simulation.restoredTexts.has(text);
+            const isOutdated =
+                simulation.replacedTexts.has(text) &&
+                !simulation.restoredTexts.has(text) &&
+                !simulation.locallyErasedIds.has(id);
             assert.ok(!isOutdated, `a note holds a text that the writer had replaced: ${text}`);
             assert.ok(
                 !isDeleted || sync.status === 'local-only' || simulation.deletedIds.has(id),
