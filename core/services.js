@@ -13,7 +13,7 @@ import { Maintenance } from './notes/maintenance.js';
 import { Notebook } from './notes/notebook.js';
 import { NotebookLoader } from './notes/notebook_loader.js';
 import { Search } from './notes/search.js';
-import { migrateStore } from './storage/migrations/migrations.js';
+import { StoreMigration } from './storage/migrations/migrations.js';
 import { openPreferences } from './storage/preferences.js';
 import { RecordStore } from './storage/record_store.js';
 import { SettingsStore } from './storage/settings_store.js';
@@ -31,11 +31,8 @@ import { createHttpCloud } from './sync/transport.js';
 export async function startServices(device, cloud = createHttpCloud(device)) {
     const services = { diagnostics: new Diagnostics(device.clock), ...device, cloud };
     services.store = new RecordStore(services);
-    await migrateStore({
-        store: services.store,
-        legacyStorage: device.storage.legacy,
-        onProgress: device.onMigrationProgress,
-    });
+    services.migration = new StoreMigration(services);
+    await services.migration.run();
     services.settings = await SettingsStore.open(services);
     services.preferences = openPreferences(services.settings);
 

@@ -1,5 +1,6 @@
 // A version is `{ savedAt, reason, size, text }`, where `text` is a stored text. One that lost a conflict also has
-// `conflict: { base, winner }`, the other two texts of that conflict where known. A deleted note's text has `content`.
+// `conflict: { base, winner }`, the other two texts of that conflict where known. It and a deleted note's
+// text have `content`, with the text's write id, and the latter has the note's `vector` too.
 // A note's history index is `{ nextNumber, lock, entries }`, and can be rebuilt from the versions.
 import { isLocked, isValidLock } from '../lock/lock.js';
 import { isValidStoredText } from '../lock/stored_text.js';

@@ -58,16 +58,17 @@ async function resolveNotice(transaction) {
 }
 
 /** Combines the note's unresolved conflicts, if the transaction has their keys and no edits overlap. */
-export async function combineWithoutOverlap(transaction) {
+export async function combineWithoutOverlap(transaction, { keepsVersions = true } = {}) {
     const history = await transaction.getHistory();
     if (!isLive(transaction.note) || history.listHeldEntries('conflict').length === 0) return;
     const currentText = await transaction.readText().catch(ignoreUnreadableText);
     const combined =
         currentText !== null && (await combineHeldConflicts(transaction, currentText).catch(ignoreUnreadableText));
     if (!combined || combined.hasOverlap || measure(combined.text).bytes > CAP_BYTES) return;
+    if (!keepsVersions) history.removeEntries(history.listHeldEntries('conflict').slice(-1));
     await resolveNotice(transaction);
     if (combined.text === currentText) return;
-    await history.addVersion({ reason: 'combine', text: createPlaintext(currentText) });
+    if (keepsVersions) await history.addVersion({ reason: 'combine', text: createPlaintext(currentText) });
     await transaction.writeText(combined.text);
 }
 

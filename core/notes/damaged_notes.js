@@ -57,8 +57,10 @@ export async function recoverFromHistory(transaction) {
 export class DamagedNotes {
     #notebook;
     #changeTracker;
+    #migration;
 
-    constructor({ notebook, changeTracker }) {
+    constructor({ notebook, changeTracker, migration }) {
+        this.#migration = migration;
         this.#notebook = notebook;
         this.#changeTracker = changeTracker;
     }
@@ -67,6 +69,12 @@ export class DamagedNotes {
     recoverNote(id) {
         const recover = async (transaction) => {
             if (!transaction.damage) return;
+            if (!this.#migration.isComplete) {
+                throw new UserFacingError(
+                    'migrating',
+                    'Its text may still be in the last version’s storage. Close Bareleaf completely, and open it again first.',
+                );
+            }
             if (!(await recoverFromHistory(transaction))) {
                 throw new UserFacingError('unrecoverable', 'This note has no readable version. It was left as it is.');
             }

@@ -36,7 +36,9 @@ export async function restoreDeletedText(transaction, changeTracker) {
         const keptWriteId = version.content?.writeId ?? INITIAL_WRITE_ID;
         const writeId = changeTracker.recordRestoration(transaction, keptWriteId);
         const restoredWriteId = writeId === keptWriteId ? undefined : keptWriteId;
-        const missingWriteId = keptWriteId === deletedWriteId ? undefined : deletedWriteId;
+        const hadLastText =
+            !deletedWriteId || changeTracker.includesWrite({ vector: version.vector ?? [] }, deletedWriteId);
+        const missingWriteId = hadLastText ? undefined : deletedWriteId;
         if (!(await restoreVersion(transaction, version, { writeId, restoredWriteId, missingWriteId }))) continue;
         if (entry === deletedEntry) history.removeEntries([entry]);
         return true;

@@ -108,6 +108,7 @@ export class NoteTransaction {
                 reason: 'deleted',
                 text: getStoredText(previous),
                 content: { writeId, updatedAt, copies },
+                vector: previous.vector,
             };
             await (await this.getHistory()).addVersion(version, { fromLock: previous.lock, isHeld: true });
         } else if (hasHistory && !wasLive && isLive(note)) {

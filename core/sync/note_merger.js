@@ -1,5 +1,5 @@
 import { inheritsKeyPairs, isLocked } from '../lock/lock.js';
-import { createPlaintext, isSameStoredText, moveText } from '../lock/stored_text.js';
+import { createPlaintext, ignoreUnreadableText, isSameStoredText, moveText } from '../lock/stored_text.js';
 import { combineWithoutOverlap } from '../notes/conflicts.js';
 import { keepDamagedBytes, recoverFromHistory } from '../notes/damaged_notes.js';
 import { restoreDeletedText, supplyMissingText } from '../notes/deleted_notes.js';
@@ -15,7 +15,7 @@ function isAncestor(base, remote, { revision }) {
     return revision !== undefined && remote.vector.length > 0 && !includesWrite(base.vector, remote.vector.at(-1));
 }
 
-/** Returns whether `remote` lacks a text, and no device but the one that restored it has written since `local`. */
+/** Returns whether a note lacks a text, and no device but the one that restored it has written since `local`. */
 function isOnlyRestoration({ content, vector }, local) {
     if (!content.missingWriteId) return false;
     const restorerEntry = findWriterEntry(vector, parseWriteId(content.writeId).writer);
@@ -23,6 +23,20 @@ function isOnlyRestoration({ content, vector }, local) {
         local.vector,
         vector.filter((entry) => entry !== restorerEntry),
     );
+}
+
+/**
+ * Returns the merge base for text typed over `basis`. If `basis` has lost a conflict, the new text takes its place in
+ * that conflict, whose version is removed and whose base is used.
+ */
+async function takeOverConflict(history, { note, text }) {
+    const { writeId } = note.content;
+    const entry = history.listHeldEntries('conflict').at(-1);
+    const version = entry && (await history.readVersion(entry.number).catch(ignoreUnreadableText));
+    if (version?.content?.writeId !== writeId) return { ...note, content: { ...createPlaintext(text), writeId } };
+    history.removeEntries([entry]);
+    const baseText = version.conflict.base ?? { state: 'deleted' };
+    return { ...note, lock: { ...history.lock, writeId: note.lock.writeId }, content: { ...baseText, writeId } };
 }
 
 function getLockNotice(previousLock, lock) {
@@ -33,9 +47,11 @@ function getLockNotice(previousLock, lock) {
 /** Carries out what `reconcileNote` decides, inside a NoteTransaction. Every concurrent change comes through here. */
 export class NoteMerger {
     #changeTracker;
+    #migration;
     #preferences;
 
-    constructor({ changeTracker, preferences }) {
+    constructor({ changeTracker, migration, preferences }) {
+        this.#migration = migration;
         this.#changeTracker = changeTracker;
         this.#preferences = preferences;
     }
@@ -45,7 +61,8 @@ export class NoteMerger {
         const { note: previous, syncState, damage } = transaction;
         if (damage) {
             // A record that may only be unreadable for now must not be overwritten while it holds unsent text.
-            if (damage.status === 'unreadable' && hasUnsentContent(syncState)) return;
+            const mayBecomeReadable = damage.status === 'unreadable' || !this.#migration.isComplete;
+            if (mayBecomeReadable && hasUnsentContent(syncState)) return;
             if (!isLive(remote) && !transaction.storedSummary.isDeleted) await recoverFromHistory(transaction);
             await transaction.replaceNote(remote);
             if (isLive(remote)) await keepDamagedBytes(transaction);
@@ -61,43 +78,29 @@ export class NoteMerger {
         if (hasLocalNote) ({ equalsRemote } = await this.#reconcileWithServer(transaction, remote));
         else await transaction.replaceNote(remote);
         this.#changeTracker.recordMerge(transaction, { remote, revision, equalsRemote });
-        if (previous && isOnlyRestoration(remote, previous)) await supplyMissingText(transaction);
+        if (previous && isOnlyRestoration(transaction.note, previous)) await supplyMissingText(transaction);
         if (transaction.notice === 'merged') await this.combineIfEnabled(transaction);
     }
 
     /**
      * Merges `text`, which was typed over `basis`, into a note that another device has changed since.
-     * `basis` is `{ note, text, conflictNumber }`. Returns the basis for the editor's next save.
+     * `basis` is `{ note, text, isStale }`. Returns the basis for the editor's next save.
      */
     async mergeStaleEdit(transaction, basis, { text, updatedAt }) {
-        const history = await transaction.getHistory();
-        // This text continues the one that lost at the last save, and takes its place.
-        history.removeEntries(
-            history.listHeldEntries('conflict').filter(({ number }) => number === basis.conflictNumber),
-        );
-
+        const base = await takeOverConflict(await transaction.getHistory(), basis);
         const remote = transaction.note;
         const writeId = transaction.recordLocalWrite();
         const { vector } = transaction.note;
-        const base = {
-            ...basis.note,
-            content: { ...createPlaintext(basis.text), writeId: basis.note.content.writeId },
-        };
         const local = { ...basis.note, content: { ...createPlaintext(text), writeId, updatedAt } };
         const result = reconcileNote({ base, local, remote });
-        const conflictNumber = await this.#applyResult(
-            transaction,
-            { ...result, note: { ...result.note, vector } },
-            base,
-        );
-        await this.combineIfEnabled(transaction);
-        const isUnresolved = history.listHeldEntries('conflict').some(({ number }) => number === conflictNumber);
-        if (isUnresolved) return { ...basis, conflictNumber };
-        return { note: { ...basis.note, content: { ...basis.note.content, writeId } }, text };
+        await this.#applyResult(transaction, { ...result, note: { ...result.note, vector } }, base);
+        // Only the first save of a run of typing keeps versions, or the autosaves would push out the note's history.
+        await this.combineIfEnabled(transaction, { keepsVersions: !basis.isStale });
+        return { note: { ...basis.note, content: { ...basis.note.content, writeId } }, text, isStale: true };
     }
 
-    async combineIfEnabled(transaction) {
-        if (this.#preferences.value.combineAutomatically) await combineWithoutOverlap(transaction);
+    async combineIfEnabled(transaction, options) {
+        if (this.#preferences.value.combineAutomatically) await combineWithoutOverlap(transaction, options);
     }
 
     async #reconcileWithServer(transaction, remote) {
@@ -123,7 +126,7 @@ export class NoteMerger {
         return result;
     }
 
-    /** Stores a result of `reconcileNote`. Returns the number of the version that holds the losing text, if any. */
+    /** Stores a result of `reconcileNote`, with any losing text as a held version. */
     async #applyResult(transaction, { note, contentLock, loser, notice }, base) {
         const { crypto, keyring, note: previous } = transaction;
         const moveToNoteLock = (source, fromLock) =>
@@ -139,11 +142,16 @@ export class NoteMerger {
             const content = { ...(await moveToNoteLock(note, contentLock)), writeId, updatedAt, copies, title };
             await transaction.replaceNote({ ...note, content });
         }
-        if (!loser) return undefined;
+        if (!loser) return;
 
         const baseText = base && isLive(base) ? await moveToNoteLock(base, base.lock) : undefined;
         const conflict = { base: baseText, winner: getStoredText(transaction.note) };
-        const version = { reason: 'conflict', text: await moveToNoteLock(loser, loser.lock), conflict };
-        return (await transaction.getHistory()).addVersion(version, { isHeld: true });
+        const version = {
+            reason: 'conflict',
+            text: await moveToNoteLock(loser, loser.lock),
+            content: { writeId: loser.content.writeId },
+            conflict,
+        };
+        await (await transaction.getHistory()).addVersion(version, { isHeld: true });
     }
 }

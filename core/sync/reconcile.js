@@ -22,7 +22,8 @@ const hasSameText = (a, b) => isLive(a) && isLive(b) && isSameStoredText(a.conte
 
 /** Returns whether the write of `note` only repeats the text of `base`, or restores a text that `other` has seen. */
 function hasNoNewText(note, other, base) {
-    const { restoredWriteId } = note.content;
+    const { restoredWriteId, missingWriteId } = note.content;
+    if (missingWriteId && missingWriteId === other.content.restoredWriteId) return true;
     const isKnownRestoration =
         restoredWriteId && !other.content.restoredWriteId && includesWrite(other.vector, restoredWriteId);
     return Boolean(isKnownRestoration || (base && hasSameText(base, note)));

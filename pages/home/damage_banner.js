@@ -1,12 +1,21 @@
 import { useState } from 'react';
 import Banner from '../../components/banner.js';
+import ConfirmDialog from '../../components/confirm_dialog.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
+import { useOverlays } from '../../contexts/overlay_context.js';
 import { useObserved, useServices } from '../../contexts/services_context.js';
 import { getDisplayTitle, isListed } from '../../core/notes/note_summary.js';
 import { plural } from '../../core/text/plural.js';
 
 const MAX_NAMED_COUNT = 3;
 const USER_SETTING_KEYS = ['preferences', 'sync'];
+
+const GIVE_UP = {
+    title: 'Give up on them?',
+    message:
+        'The last version’s storage will be erased, with whatever could not be copied from it. This can’t be undone.',
+    verb: 'Erase',
+};
 
 function describeDamage({ damagedIds, summaries }) {
     const damaged = [...damagedIds].map((id) => summaries.get(id)).filter(isListed);
@@ -16,9 +25,11 @@ function describeDamage({ damagedIds, summaries }) {
     return `${names.join(', ')}${others} ${damaged.length === 1 ? 'is' : 'are'} damaged.`;
 }
 
-/** Reports damaged notes, lost settings, and a closed note whose text could not be stored. */
+/** Reports an incomplete migration, damaged notes, lost settings, and a closed note whose text could not be stored. */
 export default function DamageBanner() {
-    const { notebook, settings, sessions } = useServices();
+    const { notebook, settings, sessions, migration } = useServices();
+    const { present, attempt } = useOverlays();
+    const isMigrated = useObserved(migration, ({ isComplete }) => isComplete);
     const actions = useNoteActions();
     const damageMessage = useObserved(notebook, describeDamage);
     const unsavedNote = useObserved(sessions, () => sessions.findUnsavedNote());
@@ -26,9 +37,18 @@ export default function DamageBanner() {
     const hasLostSettings = useObserved(settings, ({ damagedKeys }) =>
         damagedKeys.some((key) => USER_SETTING_KEYS.includes(key)),
     );
+    const abandonMigration = async () => (await present(ConfirmDialog, GIVE_UP)) && migration.abandon();
     const alertProps = { icon: 'alert-circle-outline', tone: 'danger' };
     return (
         <>
+            {!isMigrated && (
+                <Banner
+                    {...alertProps}
+                    message="Some notes or settings from the last version couldn’t be copied yet."
+                    detail="Bareleaf tries again at each launch. Until then the old copies stay on this phone, and a new lock doesn’t cover them."
+                    actions={[{ title: 'Give up', run: () => attempt(abandonMigration) }]}
+                />
+            )}
             {damageMessage && damageMessage !== dismissedMessage && (
                 <Banner
                     {...alertProps}

@@ -96,7 +96,12 @@ function convertSyncState({ revision, pending }, { isDeleted, hasJoined }) {
 function createBase(note, { pending, unsent }, baseText) {
     if (!note || !pending || (unsent && !baseText)) return null;
     const content = unsent ? { ...baseText, writeId: INITIAL_WRITE_ID } : note.content;
-    return { vector: [], content, lock: { writeId: unsent ? INITIAL_WRITE_ID : note.lock.writeId }, flagWriteIds: {} };
+    return {
+        vector: unsent ? [] : [content.writeId],
+        content,
+        lock: { writeId: unsent ? INITIAL_WRITE_ID : note.lock.writeId },
+        flagWriteIds: {},
+    };
 }
 
 /** Returns the format 2 records of one note from Format1Reader, as `[key, value]` pairs. */

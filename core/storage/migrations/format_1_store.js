@@ -1,11 +1,11 @@
 // Moves format 1, which AsyncStorage 2 held, into the current database.
 import { parseJson } from '../../json.js';
 import { FORMAT_KEY, getHistoryKey, getNoteKey, SETTING_KEYS } from '../keys.js';
+import { readValues } from '../read_values.js';
 import { Format1Reader, groupKeysByShard } from './format_1_reader.js';
 import { convertNoteRecords } from './format_1_records.js';
 
-/** A value that can't be read is tried at this many launches before the legacy store is erased without it. */
-const MAX_ATTEMPT_COUNT = 3;
+const PROBED_KEY_COUNT = 4;
 const MAX_UNITS_PER_COPY = 2_000_000;
 const MAX_RECORDS_PER_COPY = 400;
 
@@ -59,27 +59,42 @@ async function needsCopy(store, id, records) {
     );
 }
 
-/** Copies every readable value of the legacy store, and returns whether all of them were readable. */
-async function copyLegacyStore({ store, legacyStorage, legacyKeys, isRetry, onProgress }) {
-    const reader = new Format1Reader(legacyStorage);
+/** Copies the settings that are not stored yet. Returns whether every one was readable. */
+async function copySettings({ store, legacyKeys }, reader, isRetry) {
     const writer = new VerifiedWriter(store);
-    const settings = new Map();
     for (const key of SETTING_KEYS) {
-        settings.set(key, legacyKeys.includes(key) ? parseJson((await reader.readTexts([key]))[0]) : {});
-        const isMissing = !isRetry || (await store.read(key)).status === 'absent';
-        if (settings.get(key) && isMissing) await writer.addRecords([[key, settings.get(key)]]);
-    }
-    const hasJoined = Boolean(settings.get('sync')?.enabled || settings.get('sync')?.tokenHash);
-    const shards = groupKeysByShard(legacyKeys);
-    for (const [index, shardKeys] of shards.entries()) {
-        onProgress?.({ done: index, total: shards.length });
-        for (const source of await reader.readShard(shardKeys)) {
-            const records = await convertNoteRecords(source, { hasJoined });
-            if (!isRetry || (await needsCopy(store, source.id, records))) await writer.addRecords(records);
-        }
+        if (isRetry && (await store.read(key)).status !== 'absent') continue;
+        const value = legacyKeys.includes(key) ? parseJson((await reader.readTexts([key]))[0]) : {};
+        if (value) await writer.addRecords([[key, value]]);
     }
     await writer.flush();
     return !reader.hasFailedReads;
+}
+
+/** Copies every readable value of the shards, or of `retryShards` if given. Returns the shards that are incomplete. */
+async function copyShards({ store, legacyStorage, legacyKeys, onProgress }, retryShards) {
+    const writer = new VerifiedWriter(store);
+    const { value: syncSetting } = await store.read('sync');
+    const hasJoined = Boolean(syncSetting?.enabled || syncSetting?.tokenHash);
+    const shards = groupKeysByShard(legacyKeys).filter(([{ shard }]) => retryShards?.includes(shard) ?? true);
+    const incompleteShards = [];
+    for (const [index, shardKeys] of shards.entries()) {
+        onProgress?.({ done: index, total: shards.length });
+        const reader = new Format1Reader(legacyStorage);
+        for (const source of await reader.readShard(shardKeys)) {
+            const records = await convertNoteRecords(source, { hasJoined });
+            if (!retryShards || (await needsCopy(store, source.id, records))) await writer.addRecords(records);
+        }
+        if (reader.hasFailedReads) incompleteShards.push(shardKeys[0].shard);
+    }
+    await writer.flush();
+    return incompleteShards;
+}
+
+/** Throws if none of the first few legacy values can be read, since then the whole store is probably unavailable. */
+async function checkReadable({ legacyStorage, legacyKeys }) {
+    const values = await readValues(legacyStorage, legacyKeys.slice(0, PROBED_KEY_COUNT));
+    if (values.every((value) => value?.error)) throw values[0].error;
 }
 
 /** Writes the records of an empty store, or only the format record of a store that has lost it. */
@@ -90,19 +105,29 @@ async function initializeStore(store) {
     await (isNew ? commit : Promise.allSettled([commit]));
 }
 
-/** The legacy store is not changed until its copy is verified and the format record says so. */
-export async function migrateFormat1Store({ store, legacyStorage, formatRecord, onProgress }) {
-    const legacyKeys = await legacyStorage.keys();
-    if (!formatRecord && legacyKeys.length === 0) return initializeStore(store);
-
-    let attemptsLeft = formatRecord?.attemptsLeft ?? MAX_ATTEMPT_COUNT;
-    if (attemptsLeft > 0) {
-        const isRetry = formatRecord !== undefined;
-        const isCopyComplete = await copyLegacyStore({ store, legacyStorage, legacyKeys, isRetry, onProgress });
-        attemptsLeft = isCopyComplete ? 0 : attemptsLeft - 1;
-        await store.commit([[FORMAT_KEY, { format: 2, isIncomplete: true, attemptsLeft }]]);
-        if (attemptsLeft > 0) return;
-    }
+/** Marks the copy as final first, so that a crash while erasing doesn't start it again. */
+export async function eraseLegacyStore({ store, legacyStorage }) {
+    await store.commit([[FORMAT_KEY, { format: 2, isIncomplete: true }]]);
     await legacyStorage.clear();
     await store.commit([[FORMAT_KEY, { format: 2 }]]);
+}
+
+/**
+ * Returns whether the migration is complete. If a legacy value can't be read, the rest is copied, the legacy store
+ * stays as it is, and the next launch tries `retryShards` again.
+ */
+export async function migrateFormat1Store({ store, legacyStorage, formatRecord, onProgress }) {
+    const context = { store, legacyStorage, legacyKeys: await legacyStorage.keys(), onProgress };
+    if (!formatRecord && context.legacyKeys.length === 0) return initializeStore(store).then(() => true);
+    if (!formatRecord) await checkReadable(context);
+    if (!formatRecord || formatRecord.retryShards) {
+        const hasAllSettings = await copySettings(context, new Format1Reader(legacyStorage), Boolean(formatRecord));
+        const retryShards = await copyShards(context, formatRecord?.retryShards);
+        if (!hasAllSettings || retryShards.length > 0) {
+            await store.commit([[FORMAT_KEY, { format: 2, isIncomplete: true, retryShards }]]);
+            return false;
+        }
+    }
+    await eraseLegacyStore(context);
+    return true;
 }

@@ -136,19 +136,33 @@ for (const faultName of ['null once', 'throws once', 'throws always']) {
     });
 }
 
-test('a legacy key that stays unreadable delays erasing the legacy store until the third launch', async () => {
-    let storage = createLegacyStorage();
-    const legacySizes = [];
-    for (let launch = 0; launch < 3; launch++) {
-        READ_FAULTS['throws always'](
-            storage.legacy,
-            legacyKeys.find((key) => key.startsWith('past:')),
-        );
-        await startDevice({ storage });
-        legacySizes.push(storage.legacy.values.size);
-        storage = storage.afterCrash();
-    }
-    assert.deepEqual(legacySizes, [legacyKeys.length, legacyKeys.length, 0]);
+function startWithUnreadableNotes(storage = createLegacyStorage()) {
+    READ_FAULTS['throws always'](
+        storage.legacy,
+        legacyKeys.find((key) => key.startsWith('notes:')),
+    );
+    return startUpgradedPhone({ storage });
+}
+
+test('a legacy store with an unreadable key stays until the writer gives up', async () => {
+    let phone = await startWithUnreadableNotes();
+    for (let launch = 0; launch < 4; launch++) phone = await startWithUnreadableNotes(phone.storage.afterCrash());
+    assert.deepEqual([phone.migration.isComplete, phone.storage.legacy.values.size], [false, legacyKeys.length]);
+    await phone.migration.abandon();
+    assert.deepEqual([phone.storage.legacy.values.size, (await phone.restart()).migration.isComplete], [0, true]);
+});
+
+test('unsent text that is not copied yet is replaced by neither a recovery nor the server', async () => {
+    const phone = await startWithUnreadableNotes();
+    await assert.rejects(phone.damagedNotes.recoverNote(ids.pendingEdit), { code: 'migrating' });
+    await syncOnce(phone);
+    assert.equal(await (await phone.restart()).text(ids.pendingEdit), 'pendingEdit\nfirst line\nsecond line, phone');
+});
+
+test('a legacy store that cannot be read at all is an error, and not an empty notebook', async () => {
+    const storage = createLegacyStorage();
+    storage.legacy.failsReads = true;
+    await assert.rejects(startDevice({ storage }), { code: 'unreadable' });
 });
 
 test('a corrupt legacy index costs no note', async () => {
