@@ -38,7 +38,8 @@ function createNoteActions(services, overlays, navigation) {
             return unlocked && (await sessions.open(id, unlocked.unlockedKeys));
         } catch (error) {
             if (error.code !== 'damaged' || !notebook.damagedIds.has(id)) throw error;
-            return (await present(DamagedNoteSheet, { id })) && openNote(id);
+            const recoveredId = await present(DamagedNoteSheet, { id });
+            return recoveredId && openNote(recoveredId);
         }
     }
 

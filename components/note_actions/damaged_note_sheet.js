@@ -14,7 +14,7 @@ const OUTLOOKS = {
     unavailable: WILL_RETRY,
 };
 
-/** Offers a damaged note's newest readable version. Closes with true once the note opens again, by either way. */
+/** Offers a damaged note's newest readable version. Closes with the id of the note to open, also if sync repairs it. */
 export default function DamagedNoteSheet({ id, onClose }) {
     const { notebook, damagedNotes, sync } = useServices();
     const { submit, busy, failure } = useSubmission();
@@ -23,19 +23,19 @@ export default function DamagedNoteSheet({ id, onClose }) {
     const isSyncPaused = status === 'off' && sync.membership.hasJoined;
     const outlook = isSyncPaused ? 'Turn on Cloud sync to repair it from the server.' : (OUTLOOKS[status] ?? NO_COPY);
 
-    const closeAsRepaired = useEffectEvent(() => onClose(true));
+    const closeAsRepaired = useEffectEvent(() => onClose(id));
     useEffect(() => {
         if (!isDamaged) closeAsRepaired();
     }, [isDamaged]);
 
     return (
         <Sheet title="This note is damaged" onDismiss={onClose}>
-            <Label>{`${outlook} You can go on from its newest readable version. What is left of the damaged text stays in History.`}</Label>
+            <Label>{`${outlook} You can go on from its newest readable version. What is left of the damaged text is kept.`}</Label>
             <Announcement message={failure?.message} />
             <Button
                 title="Open newest version"
                 busy={busy}
-                onPress={() => submit(() => damagedNotes.recoverNote(id))}
+                onPress={() => submit(() => damagedNotes.recoverNote(id).then(onClose))}
             />
         </Sheet>
     );

@@ -25,7 +25,7 @@ export function createLockActions(
     }
 
     async function setJournalPassword() {
-        const salt = journalLock.summary?.salt;
+        const salt = journalLock.isEnabled ? journalLock.summary.salt : undefined;
         const onSubmit = ({ currentPassword, password, onProgress }) =>
             salt
                 ? journalLock.changePassword(currentPassword, password, onProgress)

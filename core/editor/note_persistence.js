@@ -1,11 +1,10 @@
-import { VersionTracker } from '../history/version_policy.js';
+import { selectEssentialVersions, VersionTracker } from '../history/version_policy.js';
 import { createKeyring } from '../lock/keyring.js';
 import { isLocked } from '../lock/lock.js';
 import { decryptText } from '../lock/stored_text.js';
 import { completeFlagChanges, isLive } from '../notes/note.js';
 import { checkFlagChanges } from '../notes/notebook.js';
 import { createQueue } from '../queue.js';
-import { getViewStateKey } from '../storage/keys.js';
 import { isBlank } from '../text/lines.js';
 import { createAutosave } from './autosave.js';
 import { hasSameWrites, saveEdit } from './save_edit.js';
@@ -22,10 +21,9 @@ export class NotePersistence {
     #autosave;
     #versionTracker;
     #enqueue = createQueue();
-    /** `{ note, text }`: the stored note that the open text derives from. */
+    /** `{ note, text }`: the note that the open text derives from, and the text that was last saved or loaded. */
     #basis;
-    #savedText;
-    #savedViewState;
+    #viewState;
     #editedAt = -Infinity;
     #isDiscardedIfEmpty;
     #isClosed = false;
@@ -34,8 +32,8 @@ export class NotePersistence {
 
     /** `unlockedKeys` is a locked note's password key. A new journal entry may be locked and have none. */
     constructor(
-        { notebook, store, merger, changeTracker, journalLock, deletedNotes, crypto, clock, diagnostics },
-        { note, text, unlockedKeys = null, viewState = {} },
+        { notebook, merger, changeTracker, journalLock, deletedNotes, crypto, clock, diagnostics },
+        { note, text, unlockedKeys = null, viewState },
     ) {
         this.#dependencies = {
             notebook,
@@ -49,10 +47,9 @@ export class NotePersistence {
             diagnostics,
         };
         this.#basis = { note, text };
-        this.#savedText = text;
         this.flags = note.flags;
         this.unlockedKeys = unlockedKeys;
-        this.viewState = this.#savedViewState = viewState;
+        this.#viewState = viewState;
         this.#isDiscardedIfEmpty = !this.isStored;
         this.#autosave = createAutosave(clock, () => this.save());
         this.#versionTracker = new VersionTracker(clock);
@@ -60,6 +57,10 @@ export class NotePersistence {
 
     get note() {
         return this.#basis.note;
+    }
+
+    get viewState() {
+        return this.#viewState.value;
     }
 
     get isLocked() {
@@ -80,8 +81,7 @@ export class NotePersistence {
     }
 
     setViewState(changes) {
-        if (Object.keys(changes).every((name) => changes[name] === this.viewState[name])) return;
-        this.viewState = { ...this.viewState, ...changes };
+        if (!this.#viewState.update(changes)) return;
         if (this.#isClosed) this.#saveViewState();
         else this.#autosave.touch();
     }
@@ -153,13 +153,9 @@ export class NotePersistence {
 
     /** Hands a closed note's failing save over to a new instance, for the OpenNote that reopens it. */
     createSuccessor() {
-        const { note, flags, unlockedKeys, viewState, saveError } = this;
-        const successor = new NotePersistence(this.#dependencies, {
-            note,
-            text: this.#savedText,
-            unlockedKeys,
-            viewState,
-        });
+        const { flags, unlockedKeys, saveError } = this;
+        const viewState = this.#viewState;
+        const successor = new NotePersistence(this.#dependencies, { ...this.#basis, unlockedKeys, viewState });
         successor.#basis = this.#basis;
         successor.#versionTracker = this.#versionTracker;
         successor.#autosave.touch();
@@ -200,42 +196,35 @@ export class NotePersistence {
 
     async #saveText(evenIfEmpty) {
         const text = this.#host.getText();
-        const { versions, confirm } = this.#versionTracker.prepareSave(this.#savedText, text);
+        const { versions, confirm } = this.#versionTracker.prepareSave(this.#basis.text, text);
         const isChanged = this.isStored
-            ? text !== this.#savedText
+            ? text !== this.#basis.text
             : evenIfEmpty || !isBlank(text) || versions.length > 0;
         if (!isChanged && versions.length === 0) return;
         const basis = this.isStored ? this.#basis : { ...this.#basis, note: { ...this.note, flags: this.flags } };
-        const saveWithVersions = (keptVersions) => {
-            const edit = { basis, text: isChanged ? text : undefined, versions: keptVersions };
+        const commitEdit = (extras) => {
+            const edit = { basis, text: isChanged ? text : undefined, ...extras };
             return this.#update((transaction) => saveEdit(transaction, edit, this.#dependencies), {
                 allowDamaged: isChanged,
             });
         };
-        await saveWithVersions(versions).catch((error) => {
-            // A paste that never fit, and that the writer has taken back, must not block the save as a version.
-            const storedVersions = versions.filter((version) => version.text === this.#savedText);
-            if (error.code !== 'storage-full' || storedVersions.length === versions.length) throw error;
-            return saveWithVersions(storedVersions);
+        await commitEdit({ versions }).catch((error) => {
+            if (error.code !== 'storage-full') throw error;
+            return commitEdit({ versions: selectEssentialVersions(versions, this.#basis.text), dropsBase: true });
         });
-        this.#savedText = text;
         confirm();
     }
 
-    /** The store logs a failure, which costs only the position and so is not reported. */
-    async #saveViewState() {
-        const { notebook, store } = this.#dependencies;
-        const summary = notebook.summaries.get(this.note.id);
-        if (this.viewState === this.#savedViewState || !summary || summary.isDeleted) return;
-        this.#savedViewState = this.viewState;
-        await Promise.allSettled([store.commit([[getViewStateKey(summary.id), this.viewState]])]);
+    #saveViewState() {
+        const summary = this.#dependencies.notebook.summaries.get(this.note.id);
+        if (summary && !summary.isDeleted) this.#viewState.save();
     }
 
     async #finish() {
         const { notebook, deletedNotes, diagnostics } = this.#dependencies;
         const { id } = this.note;
         // A new note left empty is not kept, unless its history holds words or another device has written in it.
-        const isAbandoned = this.#isDiscardedIfEmpty && isBlank(this.#savedText) && !this.flags.readOnly;
+        const isAbandoned = this.#isDiscardedIfEmpty && isBlank(this.#basis.text) && !this.flags.readOnly;
         try {
             const isErasable = isAbandoned && this.isStored && !notebook.summaries.get(id).hasHistory;
             if (isErasable && hasSameWrites(await notebook.readNote(id), this.note)) await deletedNotes.eraseNote(id);
@@ -250,7 +239,6 @@ export class NotePersistence {
         this.saveError = null;
         if (!this.isLocked) return;
         this.unlockedKeys = null;
-        this.#savedText = '';
         this.#basis = { note: this.note, text: '' };
         this.#host.discardText();
     }
@@ -258,7 +246,7 @@ export class NotePersistence {
     #getIdleDelay() {
         const remainingDelay = this.#editedAt + IDLE_DELAY_MS - this.#dependencies.clock.elapsed();
         if (remainingDelay > 0) return remainingDelay;
-        return this.#host.getText() === this.#savedText ? 0 : IDLE_DELAY_MS;
+        return this.#host.getText() === this.#basis.text ? 0 : IDLE_DELAY_MS;
     }
 
     #requestReload() {
@@ -299,7 +287,6 @@ export class NotePersistence {
         if (this.#getIdleDelay() > 0) return this.#scheduleReload(this.#getIdleDelay());
         if (!isLocked(stored.lock)) this.unlockedKeys = null;
         this.#basis = { note: stored, text };
-        this.#savedText = text;
         this.#versionTracker.restartInterval();
         this.#host.applyRemoteText(text);
         this.#showFlags(stored.flags);

@@ -13,8 +13,9 @@ export const hasSameWrites = (a, b) => a.content.writeId === b.content.writeId &
  *   basis      `{ note, text }` as the editor last knew them
  *   text       the new text, or undefined if only versions are due
  *   versions   earlier texts to keep, as `{ text, reason }`
+ *   dropsBase  the merge base's text is not stored, to save room
  */
-export async function saveEdit(transaction, { basis, text, versions }, { merger, changeTracker, clock }) {
+export async function saveEdit(transaction, { basis, text, versions, dropsBase }, { merger, changeTracker, clock }) {
     if (!transaction.note) await transaction.replaceNote(basis.note);
     if (transaction.damage) changeTracker.recordRecovery(transaction);
 
@@ -39,5 +40,6 @@ export async function saveEdit(transaction, { basis, text, versions }, { merger,
             await transaction.getHistory()
         ).addVersion({ reason: version.reason, text: createPlaintext(version.text) });
     }
+    if (dropsBase) await transaction.dropBaseText();
     return nextBasis;
 }

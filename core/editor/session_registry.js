@@ -3,9 +3,9 @@ import { createKeyring } from '../lock/keyring.js';
 import { decryptText } from '../lock/stored_text.js';
 import { isLive } from '../notes/note.js';
 import { Observable } from '../observable.js';
-import { getViewStateKey } from '../storage/keys.js';
 import { NotePersistence } from './note_persistence.js';
 import { OpenNote } from './open_note.js';
+import { StoredViewState } from './stored_view_state.js';
 
 const RELOCK_DELAY_MS = 60_000;
 /** How far the date may fall behind the monotonic clock before it counts as having been set back. */
@@ -68,13 +68,15 @@ export class SessionRegistry extends Observable {
     }
 
     start(flags) {
-        const { notebook, journalLock } = this.#dependencies;
+        const { notebook, store, journalLock } = this.#dependencies;
+        const note = notebook.createNote(flags);
+        const viewState = new StoredViewState(store, note.id);
         const unlockedKeys = journalLock.appliesTo(flags)
             ? journalLock.unlockedKeysBySalt.get(journalLock.summary.salt)
             : null;
         return this.#addSession(
             '',
-            new NotePersistence(this.#dependencies, { note: notebook.createNote(flags), text: '', unlockedKeys }),
+            new NotePersistence(this.#dependencies, { note, text: '', unlockedKeys, viewState }),
         );
     }
 
@@ -99,9 +101,9 @@ export class SessionRegistry extends Observable {
             if (previous.note.isLocked && !unlockedKeys) throw createChangedElsewhereError();
             return this.#addSession(previous.note.text, previous.persistence.createSuccessor());
         }
-        const [{ note, text }, { value: viewState }] = await Promise.all([
+        const [{ note, text }, viewState] = await Promise.all([
             this.read(id, unlockedKeys),
-            store.read(getViewStateKey(id), (value) => typeof value === 'object'),
+            StoredViewState.read(store, id),
         ]);
         notebook.prefetchHistory(id);
         return this.#addSession(text, new NotePersistence(this.#dependencies, { note, text, unlockedKeys, viewState }));

@@ -95,6 +95,11 @@ export class VersionTracker {
     }
 }
 
+/** Returns the `versions` that a save keeps even on a full disk: no timed one, and no text that was never stored. */
+export function selectEssentialVersions(versions, savedText) {
+    return versions.filter(({ text, reason }) => text === savedText && reason !== TIMED_REASON);
+}
+
 /** Returns false for a timed version that would follow another among `entries` within the interval. */
 export function isVersionAllowed(entries, { reason, savedAt }) {
     const isRecentTimed = (entry) => entry.reason === TIMED_REASON && isWithinInterval(savedAt, entry.savedAt);

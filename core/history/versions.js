@@ -23,12 +23,13 @@ export class Versions {
         return runWithRequestedKeys(keyring, requestKey, () => this.#inspectHistory(id, keyring, read));
     }
 
-    /** Erases every version but those that an unresolved conflict holds. */
+    /** Erases every earlier text but those that an unresolved conflict holds. */
     clearHistory(id) {
         return this.#dependencies.notebook.update(id, async (transaction) => {
             if (transaction.note.flags.readOnly) throw new UserFacingError('read-only', 'This note is read-only');
             const history = await transaction.getHistory();
             history.removeEntries(history.entries.filter((entry) => !entry.isHeld));
+            await transaction.dropBaseText();
         });
     }
 

@@ -25,13 +25,14 @@ async function findNewestText(transaction) {
     return baseText ?? (damage.json && !storedSummary.isLocked ? createPlaintext(damage.json) : null);
 }
 
-/** Puts `storedText`, which is under the history's lock, into `note`. If it needs a password, the note stays locked. */
+/** Returns `note` with `storedText`, which is under the history's lock. A note with no lock needs the text's key. */
 export async function attachText(transaction, note, storedText, metadata) {
-    const { lock: fromLock } = await transaction.getHistory();
-    const text = await moveText(transaction.crypto, storedText, { fromLock, toLock: note.lock, keyring: [] });
-    if (isLocked(note.lock) || text.state !== 'detached') return { ...note, content: { ...text, ...metadata } };
-    if (!isLocked(text.lock)) return null;
-    return { ...note, lock: { ...text.lock, writeId: metadata.writeId }, content: { ...text.text, ...metadata } };
+    const { crypto, keyring } = transaction;
+    const history = await transaction.getHistory();
+    const text = isLocked(note.lock)
+        ? await moveText(crypto, storedText, { fromLock: history.lock, toLock: note.lock, keyring })
+        : createPlaintext(await history.decryptText(storedText));
+    return { ...note, content: { ...text, ...metadata } };
 }
 
 /**
@@ -47,7 +48,10 @@ export async function recoverFromHistory(transaction) {
         lock: { ...history.lock, writeId: INITIAL_WRITE_ID },
     };
     const note =
-        storedText && (await attachText(transaction, emptyNote, storedText, { writeId: INITIAL_WRITE_ID, updatedAt }));
+        storedText &&
+        (await attachText(transaction, emptyNote, storedText, { writeId: INITIAL_WRITE_ID, updatedAt }).catch(
+            ignoreUnreadableText,
+        ));
     if (!note) return false;
     await transaction.replaceNote(note);
     await keepDamagedBytes(transaction);
@@ -55,31 +59,42 @@ export async function recoverFromHistory(transaction) {
 }
 
 export class DamagedNotes {
-    #notebook;
-    #changeTracker;
-    #migration;
+    #dependencies;
 
     constructor({ notebook, changeTracker, migration }) {
-        this.#migration = migration;
-        this.#notebook = notebook;
-        this.#changeTracker = changeTracker;
+        this.#dependencies = { notebook, changeTracker, migration };
     }
 
-    /** Replaces a damaged note with its newest readable version. It does nothing to a note that has been repaired. */
-    recoverNote(id) {
+    /**
+     * Makes a damaged note's newest readable version a note, and returns its id. A record that is only unreadable
+     * may be whole, so it is left as it is, and the version becomes a copy.
+     */
+    async recoverNote(id) {
+        const { notebook, migration } = this.#dependencies;
+        if (!migration.isComplete) {
+            const message =
+                'Its text may still be in the last version’s storage. Close Bareleaf completely, and open it again first.';
+            throw new UserFacingError('migrating', message);
+        }
+        if (await this.recoverCorruptNote(id)) return id;
+        const readNewestVersion = async (transaction) => (await recoverFromHistory(transaction)) && transaction.note;
+        const source = await notebook.inspect(id, readNewestVersion, { allowDamaged: true });
+        if (!source)
+            throw new UserFacingError('unrecoverable', 'This note has no readable version. It was left as it is.');
+        return notebook.createCopy(source);
+    }
+
+    /** Replaces a corrupt or missing record with the newest readable version. Returns whether the note now opens. */
+    recoverCorruptNote(id) {
+        const { notebook, changeTracker, migration } = this.#dependencies;
         const recover = async (transaction) => {
-            if (!transaction.damage) return;
-            if (!this.#migration.isComplete) {
-                throw new UserFacingError(
-                    'migrating',
-                    'Its text may still be in the last version’s storage. Close Bareleaf completely, and open it again first.',
-                );
-            }
-            if (!(await recoverFromHistory(transaction))) {
-                throw new UserFacingError('unrecoverable', 'This note has no readable version. It was left as it is.');
-            }
-            this.#changeTracker.recordRecovery(transaction);
+            const { damage, storedSummary } = transaction;
+            if (!damage) return true;
+            const isReplaceable = damage.status !== 'unreadable' && migration.isComplete && !storedSummary.isDeleted;
+            if (!isReplaceable || !(await recoverFromHistory(transaction))) return false;
+            changeTracker.recordRecovery(transaction);
+            return true;
         };
-        return this.#notebook.update(id, recover, { allowDamaged: true });
+        return notebook.update(id, recover, { allowDamaged: true });
     }
 }

@@ -1,4 +1,5 @@
 import { createChangedElsewhereError, createDamagedNoteError, UserFacingError } from '../errors.js';
+import { runWithRequestedKeys } from '../lock/keyring.js';
 import { isLocked } from '../lock/lock.js';
 import { ignoreUnreadableText } from '../lock/stored_text.js';
 import { attachText, recoverFromHistory } from './damaged_notes.js';
@@ -11,7 +12,7 @@ const DAY_MS = 86_400_000;
 export const countDaysLeft = ({ deletedAt }, now) =>
     Math.min(RETENTION_DAYS, Math.ceil(RETENTION_DAYS - (now - deletedAt) / DAY_MS));
 
-/** Makes `version` the note's text, with `metadata`. Returns whether it could. */
+/** Makes `version` the note's text, with `metadata`. */
 async function restoreVersion(transaction, version, metadata) {
     const { lock, flags } = transaction.note;
     const title = isLocked(lock) && flags.showTitle ? transaction.storedSummary.title : undefined;
@@ -21,8 +22,7 @@ async function restoreVersion(transaction, version, metadata) {
         title,
         ...metadata,
     });
-    if (note) await transaction.replaceNote(note);
-    return note !== null;
+    await transaction.replaceNote(note);
 }
 
 /** Gives the deleted note in `transaction` its text again, or else its newest readable version. Returns whether it could. */
@@ -35,11 +35,11 @@ export async function restoreDeletedText(transaction, changeTracker) {
         if (!version) continue;
         const keptWriteId = version.content?.writeId ?? INITIAL_WRITE_ID;
         const writeId = changeTracker.recordRestoration(transaction, keptWriteId);
-        const restoredWriteId = writeId === keptWriteId ? undefined : keptWriteId;
+        const restoredWriteId = version.content?.restoredWriteId ?? (writeId === keptWriteId ? undefined : keptWriteId);
         const hadLastText =
             !deletedWriteId || changeTracker.includesWrite({ vector: version.vector ?? [] }, deletedWriteId);
-        const missingWriteId = hadLastText ? undefined : deletedWriteId;
-        if (!(await restoreVersion(transaction, version, { writeId, restoredWriteId, missingWriteId }))) continue;
+        const missingWriteId = hadLastText ? version.content?.missingWriteId : deletedWriteId;
+        await restoreVersion(transaction, version, { writeId, restoredWriteId, missingWriteId });
         if (entry === deletedEntry) history.removeEntries([entry]);
         return true;
     }
@@ -52,7 +52,9 @@ export async function supplyMissingText(transaction) {
     const history = await transaction.getHistory();
     const entry = history.entries.findLast(({ reason }) => reason === 'deleted');
     const version = entry && (await history.readVersion(entry.number).catch(ignoreUnreadableText));
-    if (version?.content?.writeId === missingWriteId)
+    if (version?.content?.writeId !== missingWriteId) return;
+    const needsPassword = !isLocked(transaction.note.lock) && version.text.state === 'detached';
+    if (!needsPassword)
         await restoreVersion(transaction, version, {
             writeId: transaction.recordLocalWrite(),
             restoredWriteId: missingWriteId,
@@ -100,7 +102,8 @@ export class DeletedNotes {
         return isSyncMember() && !changeTracker.isLocalOnly(summary.sync);
     }
 
-    restoreNote(id) {
+    /** `requestKey(lock)` is called if the note was kept under a lock that another device has since removed. */
+    restoreNote(id, { requestKey } = {}) {
         const { notebook, changeTracker } = this.#dependencies;
         const restore = async (transaction) => {
             if (transaction.damage) {
@@ -112,7 +115,10 @@ export class DeletedNotes {
                 ? createDamagedNoteError()
                 : new UserFacingError('erased', 'That note has been erased.');
         };
-        return notebook.update(id, restore, { allowDamaged: true });
+        const keyring = [];
+        return runWithRequestedKeys(keyring, requestKey, () =>
+            notebook.update(id, restore, { keyring, allowDamaged: true }),
+        );
     }
 
     /** Erases this device's copy of each note that was deleted more than RETENTION_DAYS ago. */

@@ -28,19 +28,22 @@ export class JournalEntries {
     #dependencies;
     #enqueue = createQueue();
 
-    constructor({ notebook, versions, clock }) {
-        this.#dependencies = { notebook, versions, clock };
+    constructor({ notebook, damagedNotes, versions, clock }) {
+        this.#dependencies = { notebook, damagedNotes, versions, clock };
     }
 
     /**
      * Runs `change` on each entry whose summary passes `isSelected`, and then throws the first error, if any.
-     * A damaged entry, or one whose key is missing, is left as it is.
+     * A damaged entry with no lock is recovered first. A locked one that can't be read is left as it is.
      */
     updateEntries(isSelected, change, { keyring = [], onProgress } = {}) {
-        const { notebook, versions, clock } = this.#dependencies;
+        const { notebook, damagedNotes, versions, clock } = this.#dependencies;
         const isEntry = ({ kind, isDeleted, deletedAt }) => kind === 'journal' && (!isDeleted || deletedAt);
-        const updateEntry = async ({ id }) => {
-            await notebook.update(id, change, { keyring: [...keyring] }).catch(ignoreUnreadableText);
+        const applyChange = (id) => notebook.update(id, change, { keyring: [...keyring] });
+        const updateEntry = async ({ id, isLocked }) => {
+            await applyChange(id).catch(ignoreUnreadableText);
+            if (!isLocked && notebook.damagedIds.has(id) && (await damagedNotes.recoverCorruptNote(id)))
+                await applyChange(id);
             await versions.encryptPlaintextVersions(id);
         };
         return this.#enqueue('entries', async () => {

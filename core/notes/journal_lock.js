@@ -23,12 +23,15 @@ export class JournalLock extends Observable {
     #entries;
     #isKeyRetained = false;
 
-    constructor({ notebook, locks, biometricKeys, versions, changeTracker, crypto, clock, diagnostics }) {
+    constructor({ notebook, damagedNotes, locks, biometricKeys, versions, changeTracker, crypto, clock, diagnostics }) {
         super();
         this.#dependencies = { notebook, locks, biometricKeys, changeTracker, crypto, clock, diagnostics };
-        this.#entries = new JournalEntries({ notebook, versions, clock });
+        this.#entries = new JournalEntries({ notebook, damagedNotes, versions, clock });
         notebook.subscribe(
-            ({ summary, previous }) => summary.id === JOURNAL_LOCK_ID && summary.salt !== previous?.salt && this.emit(),
+            ({ summary, previous }) =>
+                summary.id === JOURNAL_LOCK_ID &&
+                (summary.salt !== previous?.salt || summary.isDamaged !== previous?.isDamaged) &&
+                this.emit(),
         );
     }
 
@@ -37,7 +40,8 @@ export class JournalLock extends Observable {
     }
 
     get isEnabled() {
-        return this.summary?.isLocked ?? false;
+        const { isLocked: hasLock = false, isDamaged } = this.summary ?? {};
+        return hasLock && (!isDamaged || this.#findEntryWithLock() !== undefined);
     }
 
     get isUnlocked() {
@@ -138,14 +142,17 @@ export class JournalLock extends Observable {
     }
 
     /** Locks the entries that a crash or another device left without a lock. */
-    async lockRemainingEntries() {
+    async lockRemainingEntries({ isLaunch = false } = {}) {
         const { notebook, changeTracker } = this.#dependencies;
         if (!this.isEnabled) return;
         const lockUnlessRemoved = async (transaction) => {
             // While another device removes the journal's lock, its entries can arrive before the journal's own record.
-            const { removedJournalLockId: lockId } = transaction.note.lock;
-            const record = lockId && (await notebook.readNote(JOURNAL_LOCK_ID));
-            if (!lockId || (record.lock.writeId !== lockId && changeTracker.includesWrite(record, lockId)))
+            const { removedJournalLockId: lockId, writeId } = transaction.note.lock;
+            const record =
+                lockId &&
+                !(isLaunch && changeTracker.isOwnWrite(writeId)) &&
+                (await notebook.readNote(JOURNAL_LOCK_ID));
+            if (!record || (record.lock.writeId !== lockId && changeTracker.includesWrite(record, lockId)))
                 await this.lockEntry(transaction);
         };
         await this.#entries.updateEntries((summary) => !summary.isLocked, lockUnlessRemoved);
@@ -153,15 +160,19 @@ export class JournalLock extends Observable {
 
     /** Returns the journal's lock. If its record is damaged, an entry's lock verifies the same password. */
     async #readLock() {
-        const { notebook, locks } = this.#dependencies;
-        return locks.readLock(JOURNAL_LOCK_ID).catch((error) => {
-            const { salt } = this.summary;
-            const entry = notebook
-                .listSummaries()
-                .find((summary) => summary.salt === salt && !summary.needsCompletion && !summary.isDamaged);
-            if (error.code !== 'damaged' || !entry) throw error;
-            return locks.readLock(entry.id);
+        const { locks } = this.#dependencies;
+        return locks.readLock(JOURNAL_LOCK_ID).catch(async (error) => {
+            const entry = error.code === 'damaged' && this.#findEntryWithLock();
+            if (!entry) throw error;
+            const lock = await locks.readLock(entry.id);
+            return lock.parent ?? lock;
         });
+    }
+
+    #findEntryWithLock() {
+        return [...this.#dependencies.notebook.summaries.values()].find(
+            ({ salt, isDamaged }) => salt === this.summary.salt && !isDamaged,
+        );
     }
 
     async #verifyPassword(password, entryId) {

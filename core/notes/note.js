@@ -24,6 +24,11 @@ export function getStoredText({ content }) {
     return storedText;
 }
 
+/** Returns what a content keeps when its text is encoded again. */
+export function getContentMetadata({ content: { writeId, restoredWriteId, missingWriteId, updatedAt, copies } }) {
+    return { writeId, restoredWriteId, missingWriteId, updatedAt, copies };
+}
+
 export function createEmptyNote(id, createdAt, flags) {
     return {
         id,

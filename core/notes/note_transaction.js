@@ -4,7 +4,7 @@ import { NoteHistory } from '../history/note_history.js';
 import { isLocked } from '../lock/lock.js';
 import { decryptText, encryptText, moveText } from '../lock/stored_text.js';
 import { getBaseKey, getNoteKey, getSummaryKey, getViewStateKey } from '../storage/keys.js';
-import { getStoredText, INITIAL_LOCK, isLive, isValidBase, isValidNote } from './note.js';
+import { getContentMetadata, getStoredText, INITIAL_LOCK, isLive, isValidBase, isValidNote } from './note.js';
 import { createNoteSummary, createTitle } from './note_summary.js';
 
 const hasSameKeys = (a, b) => a.salt === b.salt && a.publicKeys.at(-1) === b.publicKeys.at(-1);
@@ -70,11 +70,11 @@ export class NoteTransaction {
     }
 
     /** Stores `text` under the note's current lock and flags. By default it keeps its write id and its date. */
-    async reencodeText(text, { writeId, updatedAt, copies } = this.note.content) {
+    async reencodeText(text, metadata = getContentMetadata(this.note)) {
         const { lock, flags } = this.note;
-        const title = isLocked(lock) && flags.showTitle ? createTitle(text, flags, copies) : undefined;
+        const title = isLocked(lock) && flags.showTitle ? createTitle(text, flags, metadata.copies) : undefined;
         const storedText = await encryptText(this.crypto, text, lock, this.keyring);
-        await this.replaceNote({ ...this.note, content: { ...storedText, writeId, updatedAt, copies, title } });
+        await this.replaceNote({ ...this.note, content: { ...storedText, ...metadata, title } });
     }
 
     /** The caller must then store the text under `lock`. */
@@ -103,11 +103,10 @@ export class NoteTransaction {
         if (note.content.state === 'erased') {
             await this.eraseLocalData();
         } else if (wasLive && !isLive(note)) {
-            const { writeId, updatedAt, copies } = previous.content;
             const version = {
                 reason: 'deleted',
                 text: getStoredText(previous),
-                content: { writeId, updatedAt, copies },
+                content: getContentMetadata(previous),
                 vector: previous.vector,
             };
             await (await this.getHistory()).addVersion(version, { fromLock: previous.lock, isHeld: true });
@@ -136,6 +135,12 @@ export class NoteTransaction {
     /** Makes `note` the merge base. Null erases the base. */
     setBase(note) {
         this.#newBase = note;
+    }
+
+    /** Keeps only the merge base's write ids. A conflict can then still be detected, but not merged by lines. */
+    async dropBaseText() {
+        const base = await this.readBase();
+        if (base) this.setBase({ ...base, content: { state: 'deleted', writeId: base.content.writeId } });
     }
 
     /** Returns the `records` to commit, and the `summary` and `historyIndex` that hold once they are stored. */

@@ -129,7 +129,7 @@ export class Notebook extends Observable {
         });
     }
 
-    /** As `update`, but `read` must change nothing, and nothing is stored. */
+    /** As `update`, but nothing is stored. */
     inspect(id, read, options) {
         return this.#enqueue(id, async () => {
             const transaction = await this.#beginTransaction(id, options);
@@ -176,9 +176,12 @@ export class Notebook extends Observable {
         });
     }
 
-    /** Returns the copy's id. A locked note's copy has the same password. */
     async duplicateNote(id) {
-        const source = await this.readNote(id);
+        return this.createCopy(await this.readNote(id));
+    }
+
+    /** Stores a copy of the note `source`, and returns its id. A locked note's copy has the same password. */
+    async createCopy(source) {
         const { pinned, readOnly, ...flags } = source.flags;
         const copy = this.createNote(flags);
         await this.update(copy.id, async (transaction) => {

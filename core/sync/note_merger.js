@@ -3,7 +3,7 @@ import { createPlaintext, ignoreUnreadableText, isSameStoredText, moveText } fro
 import { combineWithoutOverlap } from '../notes/conflicts.js';
 import { keepDamagedBytes, recoverFromHistory } from '../notes/damaged_notes.js';
 import { restoreDeletedText, supplyMissingText } from '../notes/deleted_notes.js';
-import { getStoredText, isLive } from '../notes/note.js';
+import { getContentMetadata, getStoredText, isLive } from '../notes/note.js';
 import { reconcileNote } from './reconcile.js';
 import { hasUnsentContent, isForked } from './sync_state.js';
 import { findWriterEntry, includesVector, includesWrite, parseWriteId } from './version_vector.js';
@@ -39,6 +39,18 @@ async function takeOverConflict(history, { note, text }) {
     return { ...note, lock: { ...history.lock, writeId: note.lock.writeId }, content: { ...baseText, writeId } };
 }
 
+/**
+ * A device can't verify a ciphertext without the password, so it may send one that is corrupt, with a flag for instance.
+ * An IV names one encryption, so where `remote` has the IV of a local ciphertext, the local bytes are kept.
+ */
+function keepLocalCiphertexts(remote, local) {
+    const keepLocal = (value, localValue) =>
+        value?.iv && value.iv === localValue?.iv ? { ...value, cipher: localValue.cipher } : value;
+    if (!isLocked(remote.lock)) return remote;
+    const lock = { ...remote.lock, encryptedKeys: keepLocal(remote.lock.encryptedKeys, local.lock.encryptedKeys) };
+    return { ...remote, lock, content: keepLocal(remote.content, local.content) };
+}
+
 function getLockNotice(previousLock, lock) {
     if (!isLocked(previousLock) || !isLocked(lock) || previousLock.salt === lock.salt) return undefined;
     return inheritsKeyPairs(lock, previousLock) ? 'changed' : 'conflict';
@@ -59,16 +71,7 @@ export class NoteMerger {
     /** Takes in `remote`, the server's `revision` of the note. */
     async mergeRemoteNote(transaction, remote, revision) {
         const { note: previous, syncState, damage } = transaction;
-        if (damage) {
-            // A record that may only be unreadable for now must not be overwritten while it holds unsent text.
-            const mayBecomeReadable = damage.status === 'unreadable' || !this.#migration.isComplete;
-            if (mayBecomeReadable && hasUnsentContent(syncState)) return;
-            if (!isLive(remote) && !transaction.storedSummary.isDeleted) await recoverFromHistory(transaction);
-            await transaction.replaceNote(remote);
-            if (isLive(remote)) await keepDamagedBytes(transaction);
-            if (hasUnsentContent(syncState)) transaction.notice ??= 'repaired';
-            return this.#changeTracker.recordMerge(transaction, { remote, revision, equalsRemote: true });
-        }
+        if (damage) return this.#repairNote(transaction, remote, revision);
         const isLocalOnly = this.#changeTracker.isLocalOnly(syncState);
         if (revision <= syncState?.revision && !isLocalOnly) return;
         const hasLocalNote = isLocalOnly
@@ -103,11 +106,35 @@ export class NoteMerger {
         if (this.#preferences.value.combineAutomatically) await combineWithoutOverlap(transaction, options);
     }
 
+    async #repairNote(transaction, remote, revision) {
+        const { damage, storedSummary } = transaction;
+        const hasLostChanges = hasUnsentContent(transaction.syncState);
+        // A record that may only be unreadable for now must not be overwritten while it holds unsent text.
+        if (hasLostChanges && (damage.status === 'unreadable' || !this.#migration.isComplete)) return;
+
+        const { lock } = await transaction.getHistory();
+        if (!isLive(remote) && !storedSummary.isDeleted) await recoverFromHistory(transaction);
+        await transaction.replaceNote(remote);
+        this.#changeTracker.recordMerge(transaction, { remote, revision, equalsRemote: true });
+        if (!isLive(remote)) return;
+        if (isLocked(lock) && !isLocked(remote.lock) && !includesWrite(remote.vector, lock.writeId)) {
+            await transaction.writeLock(lock);
+            await transaction.reencodeText(remote.content.body);
+        }
+        await keepDamagedBytes(transaction);
+        if (hasLostChanges) transaction.notice ??= 'repaired';
+    }
+
     async #reconcileWithServer(transaction, remote) {
         const { note: local, syncState } = transaction;
         const lastSynced = syncState.status === 'modified' ? await transaction.readBase() : local;
         const base = lastSynced && isAncestor(lastSynced, remote, syncState) ? lastSynced : null;
-        const result = reconcileNote({ base, local, remote, isForked: isForked(syncState, remote.vector) });
+        const result = reconcileNote({
+            base,
+            local,
+            remote: keepLocalCiphertexts(remote, local),
+            isForked: isForked(syncState, remote.vector),
+        });
         await this.#applyResult(transaction, result, base);
 
         const { note } = result;
@@ -138,8 +165,11 @@ export class NoteMerger {
         if (note.content.state === 'plaintext' && isLocked(note.lock)) {
             await transaction.reencodeText(note.content.body);
         } else if (isLive(note) && isLocked(note.lock) && contentLock !== note.lock) {
-            const { writeId, updatedAt, copies, title } = note.content;
-            const content = { ...(await moveToNoteLock(note, contentLock)), writeId, updatedAt, copies, title };
+            const content = {
+                ...(await moveToNoteLock(note, contentLock)),
+                ...getContentMetadata(note),
+                title: note.content.title,
+            };
             await transaction.replaceNote({ ...note, content });
         }
         if (!loser) return;

@@ -18,6 +18,9 @@ function compareWrites({ base, local, remote, isForked }, getWriteId) {
     return localIncludesRemote ? 'local' : 'remote';
 }
 
+// A locked duplicate gets its key pair at its first unlock, so without one it is older than any other copy of it.
+const isUnopenedDuplicate = ({ lock }) => isLocked(lock) && lock.publicKeys.length === 0;
+
 const hasSameText = (a, b) => isLive(a) && isLive(b) && isSameStoredText(a.content, b.content);
 
 /** Returns whether the write of `note` only repeats the text of `base`, or restores a text that `other` has seen. */
@@ -61,10 +64,16 @@ function chooseText(notes, lock) {
     const { base, local, remote } = notes;
     const order = compareWrites(notes, (note) => note.content.writeId);
     if (order === 'equal') return { winner: chooseEncoding(notes, lock) };
+    if (isLive(local) && isUnopenedDuplicate(local) && !isUnopenedDuplicate(remote)) return { winner: remote };
+    if (isLive(remote) && isUnopenedDuplicate(remote) && !isUnopenedDuplicate(local)) return { winner: local };
     if (order !== 'concurrent') return { winner: notes[order] };
 
     if (!isLive(local) && !isLive(remote)) return { winner: local.content.state === 'erased' ? local : remote };
-    if (!isLive(local) || !isLive(remote)) return { winner: isLive(local) ? local : remote, notice: 'revived' };
+    if (!isLive(local) || !isLive(remote)) {
+        const [live, tombstone] = isLive(local) ? [local, remote] : [remote, local];
+        const staysDeleted = tombstone.content.state === 'deleted' && hasNoNewText(live, tombstone, base);
+        return staysDeleted ? { winner: tombstone } : { winner: live, notice: 'revived' };
+    }
     if (hasSameText(local, remote) || hasNoNewText(local, remote, base)) return { winner: remote };
     if (hasNoNewText(remote, local, base)) return { winner: local };
     const isOnlyLocalLocked = isLocked(local.lock) && !isLocked(remote.lock);

@@ -6,6 +6,7 @@ import Label from '../../components/label.js';
 import List from '../../components/list.js';
 import PageHeader from '../../components/page_header.js';
 import Spinner from '../../components/spinner.js';
+import { useNoteActions } from '../../components/use_note_actions.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useServices } from '../../contexts/services_context.js';
 import { RETENTION_DAYS } from '../../core/notes/deleted_notes.js';
@@ -15,6 +16,7 @@ import DeletedNoteRow from './deleted_note_row.js';
 export default function RecentlyDeletedPage() {
     const { notebook, deletedNotes } = useServices();
     const { present, attempt, notify } = useOverlays();
+    const { requestKey } = useNoteActions();
     const [summaries, setSummaries] = useState(null);
 
     useEffect(() => {
@@ -26,7 +28,7 @@ export default function RecentlyDeletedPage() {
     }, [notebook, deletedNotes]);
 
     async function restoreNote({ id }) {
-        await deletedNotes.restoreNote(id);
+        await deletedNotes.restoreNote(id, { requestKey });
         notify('Note restored');
     }
 

@@ -214,7 +214,7 @@ class Simulation {
             if (!device.deletedNotes.isErasureSynced(summary)) this.locallyErasedIds.add(summary.id);
             return device.deletedNotes.eraseDeletedNote(summary.id);
         }
-        await device.deletedNotes.restoreNote(summary.id);
+        await device.deletedNotes.restoreNote(summary.id, { requestKey: createKeyRequester(device, PASSWORDS) });
         this.restoredTexts.add((await readAllTexts(device, summary.id)).text);
     }
 

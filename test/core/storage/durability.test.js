@@ -144,6 +144,13 @@ test('taking back a paste that does not fit lets the note save again', async () 
     assert.equal(await (await phone.restart()).text(ids[0]), 'short again');
 });
 
+test('a small edit of a large note is saved even if its timed version does not fit', async () => {
+    const { phone, ids } = await startNearlyFullDevice();
+    const text = `${await phone.text(ids[2])}!`;
+    await phone.edit(ids[2], text);
+    assert.equal(await (await phone.restart()).text(ids[2]), text);
+});
+
 test('a lock that cannot be stored fails, and leaves the note unlocked', async () => {
     const { phone, ids } = await startNearlyFullDevice();
     await assert.rejects(phone.lock(ids[2], 'moss'), { code: 'storage-full' });
