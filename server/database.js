@@ -97,9 +97,11 @@ export class Database {
     }
 
     /** Returns `{ notebook, page }`. `page.deferred` lists the records whose payloads exceed `inline` bytes, if any. */
-    async pull(token, { seen, since, limit, bytes, inline }) {
+    async pull(token, { seen, since, limit, bytes, inline }, budget) {
         const sql = 'SELECT * FROM read_page($1, $2, $3, $4, $5, $6)';
-        const rows = await this.#queryNotebook(token, 'read', 'pull', sql, [seen, since, limit, bytes, inline]);
+        const readRows = (pageBytes) => this.#query('pull', sql, [hash(token), seen, since, limit, pageBytes, inline]);
+        // The reservation is made inside the notebook's queue, so that a notebook never has more than one.
+        const rows = await this.#queues.run(token, 'read', () => budget.reservePage(bytes, readRows));
         const { notebook, revision, more } = rows.pop();
         const records = rows.filter((row) => row.payload !== null).map(asRecord);
         const page = { records, revision: Number(revision), more };

@@ -18,7 +18,7 @@ function* inPages(outcomes) {
     yield run;
 }
 
-const encodeJson = (value) => Buffer.from(JSON.stringify(value));
+const encodeJson = (value) => [JSON.stringify(value)];
 const isEmptyPage = (page) => page.records.length === 0 && !page.deferred;
 
 export function noteHandlers(database, wakeups, budget) {
@@ -39,12 +39,12 @@ export function noteHandlers(database, wakeups, budget) {
     }
 
     async function* encodeResultPages(request, pages) {
-        const encodeElements = (results) => encodeJson(results).subarray(1, -1);
+        const encodeElements = (results) => [JSON.stringify(results).slice(1, -1)];
         for (const [index, outcomes] of pages.entries()) {
-            yield Buffer.from(index === 0 ? '{"results":[' : ',');
+            yield [index === 0 ? '{"results":[' : ','];
             yield resultsOf(request, outcomes).then(encodeElements);
         }
-        yield Buffer.from(']}');
+        yield [']}'];
     }
 
     /** Looks again at each wake-up and once at the end. Meanwhile it holds no database connection. */
@@ -74,8 +74,7 @@ export function noteHandlers(database, wakeups, budget) {
     return {
         async pull(request, response) {
             const query = readPull(request);
-            const look = () =>
-                budget.reservePage(query.bytes, (bytes) => database.pull(readToken(request), { ...query, bytes }));
+            const look = () => database.pull(readToken(request), query, budget);
             const { notebook, page } = await look();
             const mustWait = isEmptyPage(page) && query.wait > 0;
             budget.sendJson(

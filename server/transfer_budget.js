@@ -5,6 +5,22 @@ import { LIMITS } from './limits.js';
 const CHUNK_BYTES = 65_536;
 const REDUCED_PAGE_BYTES = 131_072;
 
+const sumLengths = (strings) => strings.reduce((length, string) => length + string.length, 0);
+
+/** Regroups `strings` into chunks of about CHUNK_BYTES. */
+function* createChunks(strings) {
+    let chunk = '';
+    for (const string of strings) {
+        for (let offset = 0; offset < string.length; offset += CHUNK_BYTES) {
+            chunk += string.slice(offset, offset + CHUNK_BYTES);
+            if (chunk.length < CHUNK_BYTES) continue;
+            yield chunk;
+            chunk = '';
+        }
+    }
+    yield chunk;
+}
+
 /**
  * Bounds the memory held by bodies in transit at LIMITS.transferBytes. Past half of it, pages shrink.
  * Past all of it, the connections that have gone longest without progress are closed.
@@ -14,16 +30,20 @@ export class TransferBudget {
     #bytesByResponse = new Map();
     #heldBytes = 0;
     #reservedBytes = 0;
+    #lastReducedRead = Promise.resolve();
 
     /** Calls `readPage(pageBytes)` with the page size that the budget allows, up to `maxBytes`. */
     async reservePage(maxBytes, readPage) {
-        const isUnderPressure = this.#heldBytes + this.#reservedBytes >= LIMITS.transferBytes / 2;
-        const pageBytes = isUnderPressure ? Math.min(maxBytes, REDUCED_PAGE_BYTES) : maxBytes;
-        this.#reservedBytes += pageBytes;
+        if (this.#heldBytes + this.#reservedBytes >= LIMITS.transferBytes / 2) {
+            // Even a reduced page can be one large record, so these are read one at a time.
+            const readReducedPage = () => readPage(Math.min(maxBytes, REDUCED_PAGE_BYTES));
+            return (this.#lastReducedRead = this.#lastReducedRead.then(readReducedPage, readReducedPage));
+        }
+        this.#reservedBytes += maxBytes;
         try {
-            return await readPage(pageBytes);
+            return await readPage(maxBytes);
         } finally {
-            this.#reservedBytes -= pageBytes;
+            this.#reservedBytes -= maxBytes;
         }
     }
 
@@ -37,24 +57,27 @@ export class TransferBudget {
         next();
     };
 
-    sendJson(response, buffer) {
-        if (buffer.length <= CHUNK_BYTES) response.type('json').end(buffer);
-        else this.sendJsonParts(response.set('Content-Length', buffer.length), [buffer]);
+    /** `strings` are the pieces of a JSON text. They must be ASCII, so that their length is their size in bytes. */
+    sendJson(response, strings) {
+        const byteCount = sumLengths(strings);
+        if (byteCount <= CHUNK_BYTES) response.type('json').end(strings.join(''));
+        else this.sendJsonParts(response.set('Content-Length', byteCount), [strings]);
     }
 
-    /** Sends an iterable of Buffers, which may be asynchronous, taking each only when the previous one is sent. */
+    /** `parts` yields arrays of strings, and may be asynchronous. Each is taken only when the previous one is sent. */
     sendJsonParts(response, parts) {
         // A failure destroys the response, which is the only way to report it once the headers are sent.
-        pipeline(this.#splitIntoChunks(response, parts), response.type('json'))
+        pipeline(this.#trackChunks(response, parts), response.type('json'))
             .catch(() => response.destroy())
             .finally(() => this.#release(response));
     }
 
-    async *#splitIntoChunks(response, parts) {
-        for await (const part of parts) {
-            for (let offset = 0; offset < part.length; offset += CHUNK_BYTES) {
-                this.#hold(response, part.length);
-                yield part.subarray(offset, offset + CHUNK_BYTES);
+    async *#trackChunks(response, parts) {
+        for await (const strings of parts) {
+            const byteCount = sumLengths(strings);
+            for (const chunk of createChunks(strings)) {
+                this.#hold(response, byteCount);
+                yield chunk;
             }
         }
     }

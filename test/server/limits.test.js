@@ -115,7 +115,7 @@ test('stalled uploads past the budget are closed, and a new upload succeeds', as
 async function startDownload(budget, byteCount) {
     const response = new Writable({ write: (_chunk, _encoding, callback) => (response.acceptChunk = callback) });
     budget.sendJsonParts(Object.assign(response, { type: () => response, req: new IncomingMessage(response) }), [
-        Buffer.alloc(byteCount),
+        [' '.repeat(byteCount)],
     ]);
     await tick();
     return response;
