@@ -101,7 +101,9 @@ export class Database {
         const sql = 'SELECT * FROM read_page($1, $2, $3, $4, $5, $6)';
         const readRows = (pageBytes) => this.#query('pull', sql, [hash(token), seen, since, limit, pageBytes, inline]);
         // The reservation is made inside the notebook's queue, so that a notebook never has more than one.
-        const rows = await this.#queues.run(token, 'read', () => budget.reservePage(bytes, readRows));
+        const queuedRows = await this.#queues.run(token, 'read', () => budget.reservePage(bytes, readRows));
+        // A promise that waited in a queue is in V8's old generation, and would retain the payloads until a full collection.
+        const rows = queuedRows.splice(0);
         const { notebook, revision, more } = rows.pop();
         const records = rows.filter((row) => row.payload !== null).map(asRecord);
         const page = { records, revision: Number(revision), more };

@@ -7,10 +7,10 @@ const REDUCED_PAGE_BYTES = 131_072;
 
 const sumLengths = (strings) => strings.reduce((length, string) => length + string.length, 0);
 
-/** Regroups `strings` into chunks of about CHUNK_BYTES. */
+/** Moves `strings` into chunks of about CHUNK_BYTES, leaving the array empty so that it retains no payload. */
 function* createChunks(strings) {
     let chunk = '';
-    for (const string of strings) {
+    for (const string of strings.splice(0)) {
         for (let offset = 0; offset < string.length; offset += CHUNK_BYTES) {
             chunk += string.slice(offset, offset + CHUNK_BYTES);
             if (chunk.length < CHUNK_BYTES) continue;

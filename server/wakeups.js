@@ -10,6 +10,8 @@ export class Wakeups {
     closed = false;
     #url;
     #client = null;
+    /** pg deprecates concurrent queries on one client, so each waits for this. */
+    #lastQuery = null;
     #watchers = new Map();
     #toNotify = new Set();
     #notifyTimer = null;
@@ -31,8 +33,8 @@ export class Wakeups {
         client.on('error', reconnect).on('end', reconnect);
         client.on('notification', ({ processId, payload }) => processId !== client.processID && this.#wake(payload));
         try {
-            await client.connect();
-            await client.query(`LISTEN ${CHANNEL}`);
+            this.#lastQuery = client.connect().then(() => client.query(`LISTEN ${CHANNEL}`));
+            await this.#lastQuery;
             // Changes made while nothing was listening went unannounced.
             this.#wakeAll();
         } catch {
@@ -68,10 +70,10 @@ export class Wakeups {
         const notebooks = [...this.#toNotify];
         this.#toNotify.clear();
         if (notebooks.length === 0) return;
+        const sendNotices = () => this.#client?.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, notebooks]);
+        this.#lastQuery = this.#lastQuery.then(sendNotices, sendNotices);
         // A lost notice only delays: every pull looks again when its wait ends.
-        await Promise.allSettled([
-            this.#client?.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, notebooks]),
-        ]);
+        await Promise.allSettled([this.#lastQuery]);
     }
 
     #wake(notebook) {
