@@ -5,6 +5,7 @@ import { caretAt, clampOffset, findChange } from '../text/change.js';
 import { cleanChange } from '../text/paste.js';
 import { insertSpoken } from '../text/spoken.js';
 import { planTool } from '../text/tools.js';
+import { trackSelection } from '../text/tracking.js';
 import { TextBuffer } from './text_buffer.js';
 import { diffFieldText, planTypedChange } from './typing.js';
 import { isLongText } from './window_bounds.js';
@@ -183,7 +184,7 @@ export class OpenNote extends Observable {
     /** Puts another whole text in place, keeping this one as a version. */
     replaceText(text, reason) {
         const change = findChange(this.text, text);
-        this.edit(change, { reason, selection: change && caretAt(change.from) });
+        this.edit(change, { reason, selection: change && trackSelection(this.text, this.selection, change) });
     }
 
     /** Registers `commit`, which moves a view's uncommitted input into the text. Returns a function that removes it. */

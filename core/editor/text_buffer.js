@@ -1,6 +1,7 @@
 import { createTooLargeError } from '../errors.js';
-import { applyChange, caretAt, carrySelection, findChange } from '../text/change.js';
+import { applyChange, caretAt, findChange } from '../text/change.js';
 import { CAP_BYTES, measure, remeasure } from '../text/measure.js';
+import { trackSelection } from '../text/tracking.js';
 import { UndoHistory } from './undo.js';
 
 /** The text of an open note as it stands in memory, with its selection, counts and undo history. */
@@ -49,7 +50,8 @@ export class TextBuffer {
     replace(text) {
         const change = findChange(this.text, text);
         if (!change) return null;
-        Object.assign(this, { text, counts: measure(text), selection: carrySelection(this.selection, change) });
+        const selection = trackSelection(this.text, this.selection, change);
+        Object.assign(this, { text, counts: measure(text), selection });
         this.history = new UndoHistory();
         return change;
     }

@@ -1,7 +1,8 @@
 // Positions windows in the scrolled content. A placement is `{ window, top, bottom }`, in points. The text between
 // two placements is not drawn, and stands as blank space whose height absorbs the error of every estimate.
 import { clampOffset } from '../text/change.js';
-import { getStartAfter, WINDOW_LENGTH } from './window_bounds.js';
+import { findMovedText } from '../text/tracking.js';
+import { getStartAfter } from './window_bounds.js';
 
 const BOTTOM_PADDING = 16;
 // The blank space above may be this many times larger or smaller than its estimate before it is corrected.
@@ -94,9 +95,8 @@ export function trackRow(row, text, change) {
     if (change.to <= offset) return offset + growth;
     const sample = row.text.slice(offset - row.start, offset - row.start + TRACKED_LENGTH);
     if (text.startsWith(sample, offset)) return offset;
-    const maxDistance = Math.abs(growth) + WINDOW_LENGTH;
-    const index = text.indexOf(sample, offset - maxDistance);
-    return index !== -1 && index <= offset + maxDistance ? index : null;
+    const index = findMovedText(text, sample, offset, change);
+    return index === -1 ? null : index;
 }
 
 /** Returns the `{ offset, y }` to hold still for a view at `scrollY`: the start of a window in `span`, if there is one. */

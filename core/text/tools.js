@@ -1,4 +1,4 @@
-import { carrySelection, replaceRange } from './change.js';
+import { replaceRange } from './change.js';
 import { alignColumns } from './columns.js';
 import { joinWithCommas, splitAtCommas } from './commas.js';
 import { removeEmoji } from './emoji.js';
@@ -15,6 +15,7 @@ import {
     reverseLines,
     trimSpaces,
 } from './tidy.js';
+import { trackSelection } from './tracking.js';
 import { joinWrappedLines, mendHyphenatedWords } from './unwrap.js';
 
 const countLines = (text) => (text === '' ? 0 : lineNumberAt(text, text.length - 1) + 1);
@@ -107,7 +108,7 @@ export function planTool(tool, text, selection, { locale, skipFirstLine = false 
         change,
         selection: selected
             ? { start, end: start + result.length - borrowedNewline }
-            : carrySelection(selection, change),
+            : trackSelection(text, selection, change),
         notice: tool.report(source, result),
     };
 }
