@@ -48,3 +48,11 @@ test('a tool that changes nothing says so and adds no undo step', async ({ app }
     await app.press('Undo', 'Close tools');
     await app.reads('b\na');
 });
+
+test('Use whole note drops the selection that a search result leaves', async ({ app }) => {
+    await app.create('pear\nfig\napple');
+    await app.field('Search notes').fill('fig');
+    await app.rows.click();
+    await app.press('Tools', 'Use whole note', 'Sort A→Z', 'Close tools');
+    await app.reads('apple\nfig\npear');
+});

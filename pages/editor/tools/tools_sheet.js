@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Announcement from '../../../components/announcement.js';
+import Chip from '../../../components/chip.js';
 import IconButton from '../../../components/icon_button.js';
 import Sheet from '../../../components/sheet.js';
 import SwitchRow from '../../../components/switch_row.js';
 import { themed } from '../../../contexts/palette_context.js';
 import { useObserved, useServices } from '../../../contexts/services_context.js';
 import { getUserMessage } from '../../../core/errors.js';
+import { caretAt } from '../../../core/text/change.js';
 import { describeScope } from '../../../core/text/tools.js';
-import { GUTTER } from '../../../palette.js';
+import { GUTTER, ROW } from '../../../palette.js';
 import ToolGroup from './tool_group.js';
 
 /** Returns `[title, tools]` pairs: the ungrouped line tools, the kind's own actions, then the other groups. */
@@ -36,6 +38,7 @@ export default function ToolsSheet({ note, onClose }) {
     const [skipFirstLine, setSkipFirstLine] = useState(false);
     // `sequence` remounts the announcement, so that a repeated message is spoken again.
     const [outcome, setOutcome] = useState({ message: null, tone: 'accent', sequence: 0 });
+    const hasSelection = selection.start < selection.end;
     const groups = useMemo(() => groupTools(kind, text), [kind, text]);
 
     const showOutcome = (message, tone = 'accent') => setOutcome({ message, tone, sequence: outcome.sequence + 1 });
@@ -51,6 +54,11 @@ export default function ToolsSheet({ note, onClose }) {
 
     function changeSkipFirstLine(value) {
         setSkipFirstLine(value);
+        showOutcome(null);
+    }
+
+    function clearSelection() {
+        note.select(caretAt(selection.start));
         showOutcome(null);
     }
 
@@ -82,12 +90,14 @@ export default function ToolsSheet({ note, onClose }) {
                         role="status"
                         message={outcome.message ?? describeScope(text, selection, { skipFirstLine })}
                         tone={outcome.tone}
+                        style={styles.message}
                     />
+                    {hasSelection && <Chip icon="select-off" title="Use whole note" onPress={clearSelection} />}
                 </View>
             }
             onDismiss={onClose}
         >
-            {selection.start === selection.end && (
+            {!hasSelection && (
                 <SwitchRow
                     label="Skip first line"
                     value={skipFirstLine}
@@ -103,6 +113,14 @@ export default function ToolsSheet({ note, onClose }) {
 }
 
 const useStyles = themed((palette) => ({
-    status: { paddingBottom: 8, paddingHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: palette.rule },
+    status: {
+        ...ROW,
+        flexWrap: 'wrap',
+        columnGap: 8,
+        paddingHorizontal: GUTTER,
+        borderBottomWidth: 1,
+        borderBottomColor: palette.rule,
+    },
+    message: { flexGrow: 1, flexBasis: 112, paddingVertical: 4 },
     switch: { marginBottom: -16 },
 }));
