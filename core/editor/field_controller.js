@@ -1,5 +1,5 @@
 import { Observable } from '../observable.js';
-import { caretAt, carrySelection, clampOffset, isSameRange } from '../text/change.js';
+import { caretAt, carrySelection, clampOffset, getRangeLength, isSameRange } from '../text/change.js';
 import { fitWindow, isLongText } from './window_bounds.js';
 import { WindowSet } from './window_set.js';
 
@@ -13,8 +13,6 @@ const MIN_CONTEXT_LENGTH = 200;
 const MIN_CONTEXT_LENGTH_IN_WORD = 50;
 // A dragged handle extends a selection by less than this in one event.
 const MIN_SELECT_ALL_GROWTH = 300;
-
-const getLength = ({ start, end }) => end - start;
 
 /**
  * Keeps an open note and the native fields that show it in step. It takes the fields' events, and moves the active
@@ -51,7 +49,7 @@ export class FieldController extends Observable {
     }
 
     get #isSelectionOversized() {
-        return isLongText(this.#note.text) && getLength(this.#note.selection) > MAX_FIELD_SELECTION_LENGTH;
+        return isLongText(this.#note.text) && getRangeLength(this.#note.selection) > MAX_FIELD_SELECTION_LENGTH;
     }
 
     /** Starts following the note. Returns a function that stops. */
@@ -113,13 +111,13 @@ export class FieldController extends Observable {
 
     #applySelectionEvent(window, event) {
         const { text, flags } = this.#note;
-        const previousLength = getLength(window.selection);
+        const previousLength = getRangeLength(window.selection);
         const selection = window.readSelection(event, text);
         if (!selection) return;
         // A field may collapse its selection as it loses focus. A read-only field on iOS never reports focus.
-        if (window !== this.focusedWindow && getLength(selection) === 0 && !flags.readOnly) return;
+        if (window !== this.focusedWindow && getRangeLength(selection) === 0 && !flags.readOnly) return;
         const isSelectAll =
-            isSameRange(selection, window) && getLength(selection) - previousLength >= MIN_SELECT_ALL_GROWTH;
+            isSameRange(selection, window) && getRangeLength(selection) - previousLength >= MIN_SELECT_ALL_GROWTH;
         this.windows.activate(window);
         this.#adoptSelection(isSelectAll ? { start: 0, end: text.length } : selection);
     }
@@ -182,7 +180,7 @@ export class FieldController extends Observable {
         }
         const { composingChange } = active;
         if (this.#isSelectionProvisional) return null;
-        if (!composingChange) return getLength(selection) > 0 ? 1 : MIN_CONTEXT_LENGTH;
+        if (!composingChange) return getRangeLength(selection) > 0 ? 1 : MIN_CONTEXT_LENGTH;
         // Only deleting brings the caret closer to an edge.
         const isNearEdge =
             (active.start > 0 && selection.start - active.start < MIN_CONTEXT_LENGTH_IN_WORD) ||

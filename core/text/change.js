@@ -3,6 +3,8 @@ import { splitsPair } from './characters.js';
 
 export const caretAt = (offset) => ({ start: offset, end: offset });
 
+export const getRangeLength = ({ start, end }) => end - start;
+
 export const isSameRange = (a, b) => a.start === b.start && a.end === b.end;
 
 export const shiftRange = ({ start, end }, distance) => ({ start: start + distance, end: end + distance });

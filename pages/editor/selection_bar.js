@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../components/icon_button.js';
 import Label from '../../components/label.js';
@@ -6,11 +6,14 @@ import Touchable from '../../components/touchable.js';
 import { useCopy } from '../../components/use_copy.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { themed } from '../../contexts/palette_context.js';
-import { useObserved, useServices } from '../../contexts/services_context.js';
+import { useKeyboardVisibility, useObserved } from '../../contexts/services_context.js';
 import { MAX_FIELD_SELECTION_LENGTH } from '../../core/editor/field_controller.js';
-import { caretAt, carrySelection } from '../../core/text/change.js';
+import { caretAt, carrySelection, clampOffset, getRangeLength } from '../../core/text/change.js';
 import { lineEnd, lineStart } from '../../core/text/lines.js';
 import { GUTTER, ROW, TARGET } from '../../palette.js';
+
+const MARK_HINT = 'Tap the last line, or reach it with Go to.';
+const OVERSIZED_HINT = 'To copy or cut this much, use these:';
 
 /**
  * Selects and acts on a range of a long note, which the system's own selection cannot span.
@@ -21,14 +24,18 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
     const { attempt } = useOverlays();
     const copy = useCopy();
     // Above the keyboard there is little room, and the system's menu serves any selection that the field holds.
-    const minLength = useObserved(useServices().keyboard, ({ isVisible }) =>
-        isVisible ? MAX_FIELD_SELECTION_LENGTH : 0,
-    );
-    const hasSelection = useObserved(note, ({ selection }) => selection.end - selection.start > minLength);
+    const minLength = useKeyboardVisibility() ? MAX_FIELD_SELECTION_LENGTH : 0;
+    const hasSelection = useObserved(note, ({ selection }) => getRangeLength(selection) > minLength);
+    const isOversized = useObserved(note, ({ selection }) => getRangeLength(selection) > MAX_FIELD_SELECTION_LENGTH);
+    const isAllSelected = useObserved(note, ({ selection, text }) => getRangeLength(selection) === text.length);
+    // The end of the last selection that the field held, where the caret returns after an oversized one.
+    const lastCaret = useRef(note.selection.end);
 
     useEffect(
         () =>
             note.subscribe((event) => {
+                if (getRangeLength(note.selection) <= MAX_FIELD_SELECTION_LENGTH)
+                    lastCaret.current = note.selection.end;
                 if (mark && event?.change) onMarkChange((current) => current && carrySelection(current, event.change));
             }),
         [mark, note, onMarkChange],
@@ -48,21 +55,27 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
         finishSelecting({ start, end });
     }
 
+    const copySelection = () => copy(note.text.slice(note.selection.start, note.selection.end));
+
+    async function cutSelection() {
+        const { text, selection } = note;
+        const isCopied = await copySelection();
+        if (isCopied && note.text === text) note.edit({ from: selection.start, to: selection.end, insert: '' });
+    }
+
+    const hint = mark ? MARK_HINT : isOversized && OVERSIZED_HINT;
     const buttons = [
         mark && { title: 'Select to here', run: selectToCaret },
-        !mark && {
-            title: 'Copy',
-            label: 'Copy selection',
-            run: () => copy(note.text.slice(note.selection.start, note.selection.end)),
-        },
+        !mark && { title: 'Copy', label: 'Copy selection', run: copySelection },
+        !mark && !readOnly && { title: 'Cut', label: 'Cut selection', run: cutSelection },
         !mark && !readOnly && { title: 'Delete', label: 'Delete selection', run: () => note.replaceSelection('') },
-        { title: 'Select all', run: () => finishSelecting({ start: 0, end: note.text.length }) },
+        !isAllSelected && { title: 'Select all', run: () => finishSelecting({ start: 0, end: note.text.length }) },
     ].filter(Boolean);
     return (
         <View role="toolbar" style={styles.bar}>
-            {mark && (
+            {hint && (
                 <Label type="detail" style={styles.hint}>
-                    Tap the last line, or reach it with Go to.
+                    {hint}
                 </Label>
             )}
             <View style={ROW}>
@@ -84,7 +97,7 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
                 <IconButton
                     icon="close"
                     label="Stop selecting"
-                    onPress={() => finishSelecting(caretAt(note.selection.end))}
+                    onPress={() => finishSelecting(caretAt(clampOffset(note.text, lastCaret.current)))}
                 />
             </View>
         </View>
@@ -94,6 +107,6 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
 const useStyles = themed((palette) => ({
     bar: { paddingStart: GUTTER, backgroundColor: palette.card },
     hint: { paddingTop: 8, paddingEnd: GUTTER },
-    buttons: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: 24 },
+    buttons: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: 12 },
     button: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
 }));
