@@ -3,7 +3,7 @@ import { detach } from '../text/characters.js';
 
 const MAX_STEPS = 300;
 /** The budget for the steps' text, at two bytes a UTF-16 unit. It holds six whole-note changes at the size cap. */
-export const MAX_UNDO_BYTES = 24 * 1024 * 1024;
+const MAX_UNDO_BYTES = 24 * 1024 * 1024;
 const BURST_GAP_MS = 1000;
 
 /**

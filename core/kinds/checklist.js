@@ -42,6 +42,9 @@ export function progressOf(rows) {
     return progress;
 }
 
+/** Returns the `{ done, total }` of the items in `text`. */
+export const countItems = (text) => progressOf(readChecklist(text));
+
 export const describeProgress = ({ done, total }) => `${done} of ${total} done`;
 
 export const isBlankRow = (row) => !row.isItem && isBlank(row.words);
@@ -59,6 +62,22 @@ export const setDone = (row, done) =>
 export const hasBox = (line) => BOX.test(line) || FOREIGN_BOX.test(line.replace(INDENT_AND_BULLET, ''));
 
 export const isBulleted = (line) => hasBox(line) || INDENT_AND_BULLET.exec(line)[2] !== undefined;
+
+/** Whether the line at `index` is written as the list's name or as a heading. */
+export function looksLikeHeading(lines, index, mayStartWithName = true) {
+    const line = lines[index];
+    if (isBulleted(line)) return false;
+    if (/^#+ /.test(line) || /[:：]$/.test(line.trimEnd())) return true;
+    if (index === 0 && mayStartWithName) return lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
+    const isBelowName = index === (mayStartWithName ? 1 : 0);
+    return (isBelowName || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
+}
+
+/** Whether `offset` is in an item's indentation or box, before its words. */
+export function isInsideBox(text, offset) {
+    const end = lineEnd(text, offset);
+    return offset < end - readRow(text.slice(lineStart(text, offset), end)).words.length;
+}
 
 /** Converts `line` to an item. Its bullet or number is dropped, and another app's box keeps its state. */
 export function asItem(line) {

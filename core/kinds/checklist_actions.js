@@ -1,21 +1,9 @@
 // The actions that only a list has. They have the shape of line tools, and run through `OpenNote.runTool`.
 import { isBlank, lineNumberAt, reworkLines } from '../text/lines.js';
 import { plural } from '../text/plural.js';
-import { asItem, isBulleted, progressOf, readChecklist, readRow, setDone } from './checklist.js';
+import { asItem, countItems, looksLikeHeading, readRow, setDone } from './checklist.js';
 import { isHeadingPromoted } from './checklist_sections.js';
 import { arrangeSiblings, removeItems, transformRows } from './checklist_tree.js';
-
-const countItems = (text) => progressOf(readChecklist(text));
-
-/** Whether the line at `index` is written as the list's name or as a heading. */
-function looksLikeHeading(lines, index, isAtNoteStart = true) {
-    const line = lines[index];
-    if (isBulleted(line)) return false;
-    if (/^#+ /.test(line) || /[:：]$/.test(line.trimEnd())) return true;
-    if (index === 0 && isAtNoteStart) return lines.some(isBulleted) || (lines.length > 2 && isBlank(lines[1]));
-    const isBelowName = index === (isAtNoteStart ? 1 : 0);
-    return (isBelowName || isBlank(lines[index - 1])) && isBulleted(lines[index + 1] ?? '');
-}
 
 function makeItems(text, shouldSkip) {
     return reworkLines(text, (lines) =>

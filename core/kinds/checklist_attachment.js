@@ -1,8 +1,8 @@
 // Routes what would go to an OpenNote's caret to the list's items, wherever the writer can't see that caret.
 import { caretAt } from '../text/change.js';
-import { lineEnd, lineStart } from '../text/lines.js';
+import { lineEnd } from '../text/lines.js';
 import { insertSpoken } from '../text/spoken.js';
-import { readRow } from './checklist.js';
+import { isInsideBox } from './checklist.js';
 import { createRows, findRowsChange } from './checklist_identity.js';
 import { parseDictatedItems } from './checklist_input.js';
 import { addItems } from './checklist_items.js';
@@ -41,16 +41,11 @@ export function attachEditor(note, editor, attempt) {
     };
 }
 
-/** Whether `offset` is before the words of an item, where Undo of a tick leaves the caret. */
-function isInsideBox(text, offset) {
-    const end = lineEnd(text, offset);
-    return offset < end - readRow(text.slice(lineStart(text, offset), end)).words.length;
-}
-
 /** The text view has no visible caret until the writer taps or types in it. Returns the function that undoes this. */
 export function dictateItemsUntilCaretMoves(note) {
     const initialCaret = note.selection.end;
     note.planDictation = (text, selection, words) => {
+        // Undo of a tick leaves the caret inside the box.
         const isCaretChosen = selection.end !== initialCaret && !isInsideBox(text, selection.end);
         if (isCaretChosen) return insertSpoken(text, selection, words);
         const rows = createRows(text);

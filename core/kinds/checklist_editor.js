@@ -4,7 +4,7 @@ import { cleanChange } from '../text/paste.js';
 import { insertSpoken } from '../text/spoken.js';
 import { isHeadingAt } from './checklist.js';
 import { findRowIndexAt } from './checklist_identity.js';
-import { parseDictatedItems, parseItems, splitNonBlankLines } from './checklist_input.js';
+import { parseDictatedItems, parseItemsAndHeadings, splitNonBlankLines } from './checklist_input.js';
 import * as items from './checklist_items.js';
 import * as sections from './checklist_sections.js';
 import { ChecklistState } from './checklist_state.js';
@@ -187,8 +187,8 @@ export class ChecklistEditor {
     }
 
     addDraft(text = this.state.value.draft) {
-        const newItems = parseItems(text);
-        if (newItems.length > 0) this.state.commit({ ...this.#addItems(newItems), draft: '' });
+        const newRows = parseItemsAndHeadings(text);
+        if (newRows.length > 0) this.state.commit({ ...this.#addItems(newRows), draft: '' });
         else if (this.state.value.draft !== '') this.state.set({ draft: '' });
     }
 

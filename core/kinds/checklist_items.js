@@ -24,14 +24,14 @@ export function insertSiblings(rows, index, items) {
 }
 
 /**
- * Adds `items` under the heading at `headingIndex`, or at the end of the list if that is -1. Where a ticked item in
- * that range has the same words, it is unticked instead. Returns `{ rows, lastId }`.
+ * Adds `items`, which may include headings, under the heading at `headingIndex`, or at the end of the list if that
+ * is -1. Where a ticked item in that range has the same words, it is unticked instead. Returns `{ rows, lastId }`.
  */
 export function addItems(rows, items, headingIndex) {
     const end = headingIndex === -1 ? skipBlankRowsBack(rows, rows.length) : findSectionEnd(rows, headingIndex);
     const doneIndexes = new Map();
-    // Leaving an item out of a nested block would give its children another parent.
-    if (items.every((item) => item.depth === 0)) {
+    // Leaving an item out of a block with nesting or headings would change its children's parent or its section.
+    if (items.every((item) => item.isItem && item.depth === 0)) {
         for (let index = end - 1; index > headingIndex; index--) {
             if (rows[index].done) doneIndexes.set(getComparisonKey(rows[index]), index);
         }
@@ -56,7 +56,7 @@ export function addItems(rows, items, headingIndex) {
 }
 
 /** Adds the lines of a block after the item at `index`, which is dropped if it is empty. */
-export function insertBlock(rows, index, items) {
+function insertBlock(rows, index, items) {
     const isEmptyLeaf = isBlank(rows[index].words) && findSubtreeEnd(rows, index) === index + 1;
     const extended = insertSiblings(rows, index, items);
     const last = items.at(-1);

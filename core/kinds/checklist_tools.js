@@ -1,15 +1,16 @@
 // The line tools as a list offers them. Boxes, ticks and headings stay, and indented items travel with their parent.
 import { splitItems } from '../text/commas.js';
 import { toLowerCase } from '../text/letter_case.js';
-import { indentOf, lineEnd, lineStart, mapLines } from '../text/lines.js';
+import { indentOf, lineStart, mapLines } from '../text/lines.js';
 import { removeLineMarkers, removeQuotePrefix } from '../text/markers.js';
 import { plural } from '../text/plural.js';
 import { createSorter } from '../text/sort.js';
 import { LINE_TOOLS } from '../text/tools.js';
 import {
+    countItems,
     hasBox,
     isBlankRow,
-    progressOf,
+    isInsideBox,
     readChecklist,
     readRow,
     setDone,
@@ -17,8 +18,6 @@ import {
     writeRow,
 } from './checklist.js';
 import { arrangeSiblings, findSubtreeEnd, transformRows } from './checklist_tree.js';
-
-const countItems = (text) => progressOf(readChecklist(text)).total;
 
 /** Makes a range of whole lines start after the children of an item above it, and end after its own items' children. */
 function alignToSubtrees(text, { start, end }) {
@@ -37,10 +36,7 @@ function alignToSubtrees(text, { start, end }) {
 
 /** Moves an edge of `range` that is inside an item's box or indentation to the start of that line. */
 function alignToBoxes(text, range) {
-    function alignOffset(offset) {
-        const [start, end] = [lineStart(text, offset), lineEnd(text, offset)];
-        return offset < end - readRow(text.slice(start, end)).words.length ? start : offset;
-    }
+    const alignOffset = (offset) => (isInsideBox(text, offset) ? lineStart(text, offset) : offset);
     return { start: alignOffset(range.start), end: alignOffset(range.end) };
 }
 
@@ -114,10 +110,10 @@ function keepHeadingsApart(tool, hasItems) {
 const SORT_BY_ITEM = {
     adjustRange: alignToSubtrees,
     run: sortItems,
-    report: (before) => `Sorted ${plural(countItems(before), 'item')}`,
+    report: (before) => `Sorted ${plural(countItems(before).total, 'item')}`,
 };
 const reportDuplicates = (before, after) =>
-    `Removed ${plural(countItems(before) - countItems(after), 'duplicate item')}`;
+    `Removed ${plural(countItems(before).total - countItems(after).total, 'duplicate item')}`;
 
 /** By tool id, what replaces parts of that tool where there are items. A tool that is not here is not offered. */
 const ITEM_OVERRIDES = {
@@ -137,12 +133,12 @@ const ITEM_OVERRIDES = {
     'blank-lines': () => ({}),
     'split-commas': () => ({
         run: splitItemsAtCommas,
-        report: (_before, after) => `Split into ${plural(countItems(after), 'item')}`,
+        report: (_before, after) => `Split into ${plural(countItems(after).total, 'item')}`,
     }),
     reverse: () => ({
         adjustRange: alignToSubtrees,
         run: (text) => arrangeSiblings(text, (nodes) => nodes.reverse()),
-        report: (before) => `Reversed ${plural(countItems(before), 'item')}`,
+        report: (before) => `Reversed ${plural(countItems(before).total, 'item')}`,
     }),
     join: (tool) => keepHeadingsApart(tool, true),
     'mend-hyphens': (tool) => keepHeadingsApart(tool, true),

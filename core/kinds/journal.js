@@ -35,7 +35,7 @@ export function quartersOf(month) {
 }
 
 /** Orders entries' cards, the latest first. */
-export function byEntryDate(a, b) {
+function byEntryDate(a, b) {
     if (a.entryDate !== b.entryDate) return a.entryDate < b.entryDate ? 1 : -1;
     return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 }

@@ -90,6 +90,10 @@ test('with Skip first line, Make items does not take the second line for the nam
     );
 });
 
+test('with Skip first line, Clear done adds no empty name above a heading', () => {
+    assert.equal(run('Clear done', 'Shop\n[x] a\nH\n[] b', { skipFirstLine: true }), 'Shop\nH\n[] b');
+});
+
 test('turning the checklist’s lines into items leaves its name', () => {
     assert.equal(MAKE_ITEMS_BELOW_NAME.run('Shop\nmilk\neggs'), 'Shop\n- [ ] milk\n- [ ] eggs');
 });

@@ -142,6 +142,14 @@ describe('Add item', () => {
             'Shop\n- [ ] milk\n  - [ ] oat\n[x] eggs',
         ],
         ['reads other apps’ boxes', '', '☐ nails\n☑️ glue\n1. ✓ tape', '- [ ] nails\n- [x] glue\n- [x] tape'],
+        [
+            'keeps the name and headings of a pasted list',
+            '',
+            'Shop\n\nDairy\n- [x] milk\n\nTools:\nnails',
+            'Shop\n\nDairy\n- [x] milk\n\nTools:\n- [ ] nails',
+        ],
+        ['makes items of double-spaced lines', '', 'milk\n\neggs', '- [ ] milk\n- [ ] eggs'],
+        ['makes an item of a single line with a colon', 'Shop', 'Ask:', 'Shop\n- [ ] Ask:'],
         ['unticks an item that is added again', '- [x] Milk\n- [x] eggs', ' milk', '- [ ] Milk\n- [x] eggs'],
         ['gives an indented first line no parent', '[] a', '  b\nc', '[] a\n- [ ] b\n- [ ] c'],
     ]) {
