@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { themed } from '../contexts/palette_context.js';
+import { useKeyboardVisibility } from '../contexts/services_context.js';
 import { useAnnouncement } from '../contexts/use_announcement.js';
 import { CORNER, GUTTER, ROW, TARGET } from '../palette.js';
 import Button from './button.js';
@@ -7,25 +8,34 @@ import Icon from './icon.js';
 import Label from './label.js';
 import Touchable from './touchable.js';
 
-/** A standing message. It is either a button itself, with `onPress`, or has `actions` of `{ title, run, isMain? }`. */
+/**
+ * A standing message. It is either a button itself, with `onPress`, or has `actions` of `{ title, run, isMain? }`.
+ * With actions it could fill the room above the keyboard, so there it collapses to `message` until it is tapped.
+ */
 export default function Banner({ icon, tone = 'accent', message, detail, actions, onPress }) {
     const styles = useStyles();
-    const Frame = onPress ? Touchable : View;
+    const isCollapsed = useKeyboardVisibility() && actions !== undefined;
+    const handlePress = isCollapsed ? () => Keyboard.dismiss() : onPress;
+    const Frame = handlePress ? Touchable : View;
     useAnnouncement(!onPress && [message, detail].filter(Boolean).join(' '));
     return (
-        <Frame style={styles.banner} {...(onPress ? { onPress, singleTap: true } : { role: 'status' })}>
+        <Frame
+            style={styles.banner}
+            {...(handlePress ? { onPress: handlePress, singleTap: true } : { role: 'status' })}
+        >
             <View style={styles.row}>
                 <Icon name={icon} tone={tone} size={20} />
                 <View style={styles.words}>
                     <Label type="detail">{message}</Label>
-                    {detail && (
+                    {detail && !isCollapsed && (
                         <Label type="detail" tone="muted">
                             {detail}
                         </Label>
                     )}
                 </View>
+                {isCollapsed && <Icon name="chevron-down" tone="muted" />}
             </View>
-            {actions && (
+            {actions && !isCollapsed && (
                 <View style={styles.actions}>
                     {actions.map(({ title, run, isMain }) =>
                         isMain ? (

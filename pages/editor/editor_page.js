@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Banner from '../../components/banner.js';
 import Layer from '../../components/layer.js';
 import LockCover from '../../components/lock_cover.js';
 import { useNoteActions } from '../../components/use_note_actions.js';
-import { useObserved, useServices } from '../../contexts/services_context.js';
+import { useKeyboardVisibility, useObserved, useServices } from '../../contexts/services_context.js';
 import { isLongText } from '../../core/editor/window_bounds.js';
 import { KIND_VIEWS } from '../kind_views.js';
 import CounterLine from './counter_line.js';
 import FindView from './find/find_view.js';
-import KeyRow from './key_row.js';
+import KeyRow, { MIN_WIDTH_WITH_TOOLS } from './key_row.js';
 import MergeNotice from './merge_notice.js';
 import MoreMenu from './more_menu.js';
 import SelectionBar from './selection_bar.js';
@@ -21,7 +21,7 @@ import { useToolbarActions } from './use_toolbar_actions.js';
 
 /** Nothing here follows the text. Each part observes only what it shows. */
 export default function EditorPage({ route }) {
-    const { sessions, keyboard } = useServices();
+    const { sessions } = useServices();
     const actions = useNoteActions();
     const [note] = useState(() => sessions.get(route.params.id));
     const [isFinding, setFinding] = useState(false);
@@ -33,12 +33,14 @@ export default function EditorPage({ route }) {
     const showsText = useObserved(note, view.showsText);
     const readOnly = useObserved(note, ({ flags }) => flags.readOnly ?? false);
     const isLong = useObserved(note, ({ text }) => isLongText(text));
-    const isKeyboardVisible = useObserved(keyboard, ({ isVisible }) => isVisible);
+    const isKeyboardVisible = useKeyboardVisibility();
+    const { width } = useWindowDimensions();
     const shared = { note, actions, readOnly };
     const toolbarActions = useToolbarActions(shared);
-    const { tools, ...otherToolbarActions } = toolbarActions;
     const { Bar, Body, fieldProps } = view;
-    const hasTextKeys = isTyping && !readOnly;
+    const showsKeyRow = isTyping && !readOnly && !isFinding;
+    const keyRowAction = showsKeyRow && isKeyboardVisible && width >= MIN_WIDTH_WITH_TOOLS && toolbarActions.tools;
+    const toolbarItems = Object.values(toolbarActions);
     useNoteLifetime(note);
 
     // Only a focused field has selection handles, so a match that Find leaves selected takes the focus, once
@@ -62,7 +64,7 @@ export default function EditorPage({ route }) {
                     {...shared}
                     view={view}
                     showsText={showsText && !isFinding}
-                    toolbarItems={isKeyboardVisible ? Object.values(otherToolbarActions) : []}
+                    toolbarItems={isKeyboardVisible ? toolbarItems.filter((item) => item !== keyRowAction) : []}
                     isLong={isLong}
                     onFind={openFind}
                     onSelectLines={() => setSelectionMark(note.selection)}
@@ -93,10 +95,8 @@ export default function EditorPage({ route }) {
             {isLong && showsText && !isFinding && (
                 <SelectionBar note={note} readOnly={readOnly} mark={selectionMark} onMarkChange={setSelectionMark} />
             )}
-            {(isKeyboardVisible || hasTextKeys) && !isFinding && (
-                <KeyRow note={note} hasTextKeys={hasTextKeys} toolsAction={isKeyboardVisible && !readOnly && tools} />
-            )}
-            {!isKeyboardVisible && <Toolbar items={Object.values(toolbarActions)} />}
+            {showsKeyRow && <KeyRow note={note} toolsAction={keyRowAction} />}
+            {!isKeyboardVisible && <Toolbar items={toolbarItems} />}
         </LockCover>
     );
 }

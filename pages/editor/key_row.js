@@ -1,4 +1,4 @@
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import IconButton from '../../components/icon_button.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { themed } from '../../contexts/palette_context.js';
@@ -10,6 +10,7 @@ import {
     moveLinesUp,
     outdent,
 } from '../../core/text/line_keys.js';
+import HideKeyboardButton from './hide_keyboard_button.js';
 
 const TEXT_KEYS = [
     { label: 'Caret left', icon: 'chevron-left', plan: moveCaretLeft },
@@ -20,8 +21,12 @@ const TEXT_KEYS = [
     { label: 'Move line down', icon: 'transfer-down', plan: moveLinesDown },
 ];
 
+const MIN_KEY_WIDTH = 44;
+/** The narrowest row that has room for the text keys, Tools and Hide keyboard. */
+export const MIN_WIDTH_WITH_TOOLS = (TEXT_KEYS.length + 2) * MIN_KEY_WIDTH;
+
 /** The row above the keyboard. `toolsAction` is given when the row stands in for the toolbar. */
-export default function KeyRow({ note, hasTextKeys, toolsAction }) {
+export default function KeyRow({ note, toolsAction }) {
     const styles = useStyles();
     const { attempt } = useOverlays();
 
@@ -36,15 +41,14 @@ export default function KeyRow({ note, hasTextKeys, toolsAction }) {
     );
     return (
         <View role="toolbar" style={styles.row}>
-            {hasTextKeys &&
-                TEXT_KEYS.map(({ label, icon, plan }) => renderKey(label, icon, () => attempt(() => applyKey(plan))))}
+            {TEXT_KEYS.map(({ label, icon, plan }) => renderKey(label, icon, () => attempt(() => applyKey(plan))))}
             {toolsAction && renderKey(toolsAction.title, toolsAction.icon, toolsAction.run)}
-            {renderKey('Hide keyboard', 'keyboard-close-outline', () => Keyboard.dismiss())}
+            <HideKeyboardButton style={styles.key} />
         </View>
     );
 }
 
 const useStyles = themed((palette) => ({
-    row: { flexDirection: 'row', justifyContent: 'flex-end', backgroundColor: palette.card },
-    key: { flex: 1, maxWidth: '15%' },
+    row: { flexDirection: 'row', backgroundColor: palette.card },
+    key: { flex: 1 },
 }));

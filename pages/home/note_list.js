@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import List from '../../components/list.js';
-import { useObserved, useServices } from '../../contexts/services_context.js';
+import { useKeyboardVisibility, useObserved, useServices } from '../../contexts/services_context.js';
 import { GUTTER } from '../../palette.js';
 import { NEW_NOTE_BUTTON_SIZE } from './new_note_button.js';
 
@@ -23,6 +23,7 @@ export default function NoteList({
 }) {
     const { sync } = useServices();
     const isSyncOn = useObserved(sync.state, ({ value }) => value.enabled);
+    const isKeyboardVisible = useKeyboardVisibility();
     const [refreshing, setRefreshing] = useState(false);
     const list = useRef(null);
     // FlashList computes a layout for every item, so the first paint gets only one screenful.
@@ -55,7 +56,8 @@ export default function NoteList({
                 refreshing={refreshing}
                 onRefresh={isSyncOn ? refresh : undefined}
             />
-            {roundButton}
+            {/* Above the keyboard it would cover the header's controls or the empty state. */}
+            {!isKeyboardVisible && roundButton}
         </>
     );
 }

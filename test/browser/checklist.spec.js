@@ -58,6 +58,21 @@ test('a low open item comes into view when the keyboard shrinks the page', async
     await expect(app.field('Item text')).toBeFocused();
 });
 
+test('the last item of a pasted list comes into view', async ({ app }) => {
+    await app.tab('Lists');
+    await app.press('New note');
+    await app.field('Add item').fill(SHOP.replaceAll('item 3', 'an item whose words take more than one line 3'));
+    await expect(app.control('checkbox', 'item 4.6')).toBeInViewport({ ratio: 1 });
+});
+
+test('at the largest font size, a box is centred on its line', async ({ app, page }) => {
+    await app.storage([['preferences', JSON.stringify({ fontSize: 24 })]]);
+    await page.reload();
+    await startList(app, '- [ ] milk');
+    const { y, height } = await app.button('Edit milk').boundingBox();
+    expect(await app.control('checkbox', 'milk').boundingBox()).toMatchObject({ y, height });
+});
+
 test('a long item wraps while it is edited', async ({ app }) => {
     await startList(app, '- [ ] milk');
     await app.press('Edit milk');

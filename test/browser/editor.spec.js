@@ -121,6 +121,29 @@ test.describe('with an on-screen keyboard', () => {
         await app.reads('a!👋🏽b');
     });
 
+    test('at 320 wide, Tools moves to More and the keys stay 44 wide', async ({ app, page }) => {
+        await page.setViewportSize({ width: 320, height: 568 });
+        await expect(app.button('Tools')).toBeHidden();
+        expect((await app.button('Indent').boundingBox()).width).toBeGreaterThanOrEqual(44);
+        await app.choose('More', 'Tools');
+        await app.sees('Whole note');
+    });
+
+    test('a checklist has one row above the keyboard', async ({ app }) => {
+        await app.choose('Kind', 'List');
+        await app.field('Add item').click();
+        await expect(app.button('Tools')).toBeHidden();
+        const [add, hide] = await Promise.all(['Add', 'Hide keyboard'].map((name) => app.button(name).boundingBox()));
+        expect(hide.y).toBe(add.y);
+    });
+
+    test('the round button is hidden while the search field has the keyboard', async ({ app }) => {
+        await app.press('Back');
+        await expect(app.button('New note')).toBeVisible();
+        await app.field('Search notes').click();
+        await expect(app.button('New note')).toBeHidden();
+    });
+
     test('Hide keyboard brings the toolbar back', async ({ app }) => {
         await app.press('Hide keyboard');
         await expect(app.button('Copy all')).toBeVisible();

@@ -5,10 +5,11 @@ import Label from '../../../components/label.js';
 import List from '../../../components/list.js';
 import { useOverlays } from '../../../contexts/overlay_context.js';
 import { themed } from '../../../contexts/palette_context.js';
-import { useObserved, useWritingStyle } from '../../../contexts/services_context.js';
+import { useKeyboardVisibility, useObserved, useWritingStyle } from '../../../contexts/services_context.js';
 import { progressOf } from '../../../core/kinds/checklist.js';
 import { getName } from '../../../core/kinds/checklist_sections.js';
 import { CORNER, GUTTER } from '../../../palette.js';
+import HideKeyboardButton from '../hide_keyboard_button.js';
 import AddItem from './add_item.js';
 import ChecklistFooter from './checklist_footer.js';
 import ChecklistHeader from './checklist_header.js';
@@ -25,6 +26,7 @@ export default function Checklist({ note, readOnly }) {
     const styles = useStyles();
     const writing = useWritingStyle();
     const { attempt } = useOverlays();
+    const isKeyboardVisible = useKeyboardVisibility();
     const list = useRef(null);
     const editor = useChecklistEditor(note);
     // Each value is observed separately, so that typing in Add item does not render the rows.
@@ -40,7 +42,7 @@ export default function Checklist({ note, readOnly }) {
     );
     const openRow = openId === null ? null : visibleRows.find((row) => row.id === openId);
     const scrollProps = useSavedScrollPosition(list, note, visibleRows.length);
-    const onListLayout = useRowReveal(list, editor, openRow);
+    const onListLayout = useRowReveal(list, editor, openRow, visibleRows.indexOf(openRow));
     const { dragged, handlers, ghostStyle } = useDrag(list, visibleRows, (id, targetId) =>
         attempt(() => editor.dropItem(id, targetId)),
     );
@@ -78,7 +80,7 @@ export default function Checklist({ note, readOnly }) {
         );
         if (readOnly) return hideDoneButton;
         if (openRow) return <OpenRowBar editor={editor} isItem={openRow.isItem} />;
-        return <AddItem editor={editor}>{hideDoneButton}</AddItem>;
+        return <AddItem editor={editor}>{isKeyboardVisible ? <HideKeyboardButton /> : hideDoneButton}</AddItem>;
     }
 
     const header = (

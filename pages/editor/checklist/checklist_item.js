@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import IconButton from '../../../components/icon_button.js';
 import Label from '../../../components/label.js';
@@ -9,7 +9,7 @@ import { themed } from '../../../contexts/palette_context.js';
 import { useWritingStyle } from '../../../contexts/services_context.js';
 import { CORNER, TARGET } from '../../../palette.js';
 import OpenRowInput from './open_row_input.js';
-import { ROW_HEIGHT, ROW_WORDS, truncateWords } from './row_metrics.js';
+import { getSingleLineHeight, ROW_WORDS, truncateWords } from './row_metrics.js';
 
 const INDENT_PER_SPACE = 12;
 const MAX_INDENT = 72;
@@ -22,6 +22,8 @@ const MOVE_ACTIONS = [
 export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, readOnly, editor, drag }) {
     const styles = useStyles();
     const writing = useWritingStyle();
+    const { fontScale } = useWindowDimensions();
+    const controlStyle = { height: getSingleLineHeight(writing.lineHeight * fontScale) };
     const { attempt } = useOverlays();
     const { id, done, depth } = item;
     const words = truncateWords(item.words);
@@ -82,7 +84,7 @@ export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, read
                 disabled={readOnly}
                 accessibilityActions={readOnly ? undefined : MOVE_ACTIONS}
                 onAccessibilityAction={moveByScreenReader}
-                style={styles.control}
+                style={controlStyle}
                 onPress={() => attempt(() => editor.toggleDone(id))}
             />
             {renderWords()}
@@ -94,7 +96,7 @@ export default memo(function ChecklistItem({ item, isFirst, isLast, isOpen, read
                             label={`Move or delete ${name}`}
                             tone="muted"
                             aria-expanded={isOpen}
-                            style={styles.control}
+                            style={controlStyle}
                             onPress={toggleOpen}
                         />
                     </View>
@@ -123,7 +125,6 @@ const useStyles = themed((palette) => ({
         borderColor: palette.accent,
         pointerEvents: 'none',
     },
-    control: { height: ROW_HEIGHT },
     withoutHandle: { paddingEnd: 12 },
     done: { textDecorationLine: 'line-through' },
 }));

@@ -12,6 +12,10 @@ export const ROW_WORDS = {
     paddingBottom: 10,
 };
 
+/** Returns the height of a row whose words take one line of `lineHeight`. */
+export const getSingleLineHeight = (lineHeight) =>
+    Math.max(ROW_HEIGHT, lineHeight + ROW_WORDS.paddingTop + ROW_WORDS.paddingBottom);
+
 const MAX_SHOWN_LENGTH = 1000;
 
 /** Limits the text that a closed row lays out and a screen reader speaks. */
