@@ -37,7 +37,6 @@ export class NotePersistence {
     ) {
         this.#dependencies = {
             notebook,
-            store,
             merger,
             changeTracker,
             journalLock,
