@@ -31,7 +31,7 @@ export function createDeleteActions(
     { setFlags },
 ) {
     async function deleteOrErase(id) {
-        await sessions.closeForDeletion(id);
+        await sessions.get(id)?.close();
         try {
             await deletedNotes.markDeleted(id);
         } catch (error) {
@@ -39,6 +39,7 @@ export function createDeleteActions(
             if (!(await present(ConfirmDialog, ERASE_INSTEAD))) return;
             await deletedNotes.eraseNote(id);
         }
+        sessions.abandonUnsavedText(id);
         const canUndo = notebook.summaries.get(id)?.deletedAt !== undefined;
         notify('Note deleted', {
             action: canUndo ? { title: 'Undo', run: () => deletedNotes.restoreNote(id) } : undefined,

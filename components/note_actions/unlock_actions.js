@@ -5,6 +5,7 @@ const LOCK_NOTICES = {
     changed: 'The password was changed on another device. Enter the new one.',
     conflict: 'Two devices set different passwords, and the other device’s is the one that holds. Enter that one.',
 };
+const FORMER_ENTRY_NOTICE = 'This note was locked with the journal. Enter the password that the journal had then.';
 
 /** Returns the actions that ask for an existing password. */
 export function createUnlockActions({ locks, journalLock, biometricKeys }, { present }) {
@@ -48,11 +49,11 @@ export function createUnlockActions({ locks, journalLock, biometricKeys }, { pre
         return getKey();
     }
 
-    async function unlockNote({ id, title, lockNotice }) {
+    async function unlockNote({ id, title, lockNotice, hasJournalLock }) {
         const { salt } = await locks.readLock(id);
         return present(PasswordSheet, {
             title: title ?? 'Locked note',
-            message: LOCK_NOTICES[lockNotice],
+            message: hasJournalLock ? FORMER_ENTRY_NOTICE : LOCK_NOTICES[lockNotice],
             verb: 'Unlock',
             salt,
             onPassword: (password) => locks.unlock(id, password, { remember: true, requestKey }),

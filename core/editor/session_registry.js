@@ -114,10 +114,9 @@ export class SessionRegistry extends Observable {
         await this.#sessions.get(id)?.persistence.refresh();
     }
 
-    /** Closes a note that is about to be deleted, and drops any text of it that can't be saved. */
-    async closeForDeletion(id) {
-        const session = this.#sessions.get(id);
-        if (session && !(await session.note.close())) session.persistence.abandon();
+    /** Drops the text that could not be saved of a closed note, once that note is deleted. */
+    abandonUnsavedText(id) {
+        this.#sessions.get(id)?.persistence.abandon();
     }
 
     async saveAll() {

@@ -60,6 +60,8 @@ export class NoteHistory {
     async addVersion(fields, { fromLock = this.lock, isHeld = false } = {}) {
         const { clock, preferences } = this.#dependencies;
         const savedAt = clock.now();
+        if (fields.reason === 'restore')
+            this.#setEntries(this.entries.map((entry) => (entry.isHeld ? { ...entry, precedesRestore: true } : entry)));
         if (!isVersionAllowed(this.entries, { reason: fields.reason, savedAt })) return undefined;
         const version = { ...fields, savedAt, size: getByteLength(fields.text) };
         if (!isHeld && (version.size === 0 || (await this.#repeatsNewestVersion(version)))) return undefined;

@@ -1,13 +1,17 @@
 import { UserFacingError } from '../errors.js';
 import { runWithRequestedKeys } from '../lock/keyring.js';
+import { Observable } from '../observable.js';
 
 const RETRY_DELAY_MS = 2000;
 
 /** Reads and clears notes' histories, and encrypts what is still plaintext in a locked note's. */
-export class Versions {
+export class Versions extends Observable {
+    /** The ids of locked notes whose plaintext versions could not be encrypted yet. It emits when they change. */
+    unencryptedIds = new Set();
     #dependencies;
 
     constructor({ notebook, clock, diagnostics }) {
+        super();
         this.#dependencies = { notebook, clock, diagnostics };
     }
 
@@ -47,12 +51,17 @@ export class Versions {
     }
 
     /** As `encryptPlaintextVersions`, but a failure is logged and retried. */
-    encryptInBackground(id) {
+    async encryptInBackground(id) {
         const { clock, diagnostics } = this.#dependencies;
-        return this.encryptPlaintextVersions(id).catch((error) => {
+        try {
+            await this.encryptPlaintextVersions(id);
+            this.unencryptedIds.delete(id);
+        } catch (error) {
             diagnostics.recordError('versions.encrypt', error);
+            this.unencryptedIds.add(id);
             clock.after(RETRY_DELAY_MS, () => this.encryptInBackground(id));
-        });
+        }
+        this.emit();
     }
 
     #inspectHistory(id, keyring, read) {

@@ -16,12 +16,12 @@ function measureDistance(before, after) {
 }
 
 /**
- * Returns `{ text, hasOverlap }`: `current` with whichever of a conflict's two texts it lacks. The writer may have
- * edited since the conflict, or restored the `loser` or an older text. `base` and `winner` are null if unknown.
+ * Returns `{ text, hasOverlap }`: `current` with whichever of a conflict's two texts it lacks. `current` derives
+ * from `winner`, unless the writer `hasRestored` a version since. `base` and `winner` are null if unknown.
  */
-export function combineConflictTexts(kind, { base, loser, winner, current }) {
+function combineConflictTexts(kind, { base, loser, winner, current, hasRestored }) {
     const merge = (local, remote) => mergeNoteTexts(kind, { base, local, remote });
-    if (winner === null || current === winner) return merge(loser, current);
+    if (!hasRestored || winner === null || current === winner) return merge(loser, current);
     if (current === loser) return merge(loser, winner);
     // `current` has a side's change if it is nearer to that side's text than to the text before the change.
     const isNearer = (text, otherText) => measureDistance(text, current) < measureDistance(otherText, current);
@@ -36,7 +36,7 @@ async function combineHeldConflicts(transaction, currentText) {
     const history = await transaction.getHistory();
     const decryptOptional = (storedText) => (storedText ? history.decryptText(storedText) : null);
     const combined = { text: currentText, hasOverlap: false };
-    for (const { number } of history.listHeldEntries('conflict')) {
+    for (const { number, precedesRestore } of history.listHeldEntries('conflict')) {
         const { text, conflict } = await history.readVersion(number);
         const loser = await history.decryptText(text);
         const texts = {
@@ -44,7 +44,11 @@ async function combineHeldConflicts(transaction, currentText) {
             base: await decryptOptional(conflict?.base),
             winner: await decryptOptional(conflict?.winner),
         };
-        const result = combineConflictTexts(transaction.note.flags.kind, { ...texts, current: combined.text });
+        const result = combineConflictTexts(transaction.note.flags.kind, {
+            ...texts,
+            current: combined.text,
+            hasRestored: precedesRestore,
+        });
         combined.text = result.text;
         combined.hasOverlap ||= result.hasOverlap;
     }

@@ -21,18 +21,19 @@ export class JournalLock extends Observable {
     unlockedKeysBySalt = new Map();
     #dependencies;
     #entries;
+    #changedEntryIds = new Set();
     #isKeyRetained = false;
+    #isDisabling = false;
 
     constructor({ notebook, damagedNotes, locks, biometricKeys, versions, changeTracker, crypto, clock, diagnostics }) {
         super();
         this.#dependencies = { notebook, locks, biometricKeys, changeTracker, crypto, clock, diagnostics };
         this.#entries = new JournalEntries({ notebook, damagedNotes, versions, clock });
-        notebook.subscribe(
-            ({ summary, previous }) =>
-                summary.id === JOURNAL_LOCK_ID &&
-                (summary.salt !== previous?.salt || summary.isDamaged !== previous?.isDamaged) &&
-                this.emit(),
-        );
+        notebook.subscribe(({ summary, previous, noteChanged }) => {
+            const { id, salt, isDamaged } = summary;
+            if (noteChanged && !salt && this.appliesTo(summary)) this.#changedEntryIds.add(id);
+            if (id === JOURNAL_LOCK_ID && (salt !== previous?.salt || isDamaged !== previous?.isDamaged)) this.emit();
+        });
     }
 
     get summary() {
@@ -54,7 +55,7 @@ export class JournalLock extends Observable {
 
     /** Returns whether a note with `flags` must be locked. */
     appliesTo(flags) {
-        return this.isEnabled && flags.kind === 'journal';
+        return flags.kind === 'journal' && this.isEnabled;
     }
 
     /** Returns whether the note of `summary` is an entry under a password of the journal's, and not one of its own. */
@@ -81,8 +82,13 @@ export class JournalLock extends Observable {
         const removeLock = (transaction) =>
             changeNoteLock(transaction, (keyPairs) => ({ ...createUnlockedLock(keyPairs), removedJournalLockId }));
         const isUnlockable = ({ salt, hasJournalLock }) => hasJournalLock && keyring.some((key) => key.salt === salt);
-        await this.#entries.updateEntries(isUnlockable, removeLock, { keyring, onProgress });
-        await this.#writeRecord(createUnlockedLock(NO_KEY_PAIRS), '');
+        this.#isDisabling = true;
+        try {
+            await this.#entries.updateEntries(isUnlockable, removeLock, { keyring, onProgress });
+            await this.#writeRecord(createUnlockedLock(NO_KEY_PAIRS), '');
+        } finally {
+            this.#isDisabling = false;
+        }
         this.lockNow();
     }
 
@@ -141,21 +147,38 @@ export class JournalLock extends Observable {
         return passwordKey;
     }
 
-    /** Locks the entries that a crash or another device left without a lock. */
-    async lockRemainingEntries({ isLaunch = false } = {}) {
-        const { notebook, changeTracker } = this.#dependencies;
+    /** Locks every entry that a crash or another device left without a lock. */
+    lockRemainingEntries() {
+        return this.#lockEntries(() => true);
+    }
+
+    /**
+     * Locks the entries that have just been received, or not yet sent. Any other is left to the device that set the
+     * lock, whose copy is on its way: locking it here too would leave its history under a lock that then loses.
+     */
+    lockChangedEntries() {
+        const changedIds = this.#changedEntryIds;
+        this.#changedEntryIds = new Set();
+        return this.#lockEntries(({ id, isPending }) => !this.#isDisabling && (isPending || changedIds.has(id)));
+    }
+
+    async #lockEntries(isSelected) {
         if (!this.isEnabled) return;
-        const lockUnlessRemoved = async (transaction) => {
-            // While another device removes the journal's lock, its entries can arrive before the journal's own record.
-            const { removedJournalLockId: lockId, writeId } = transaction.note.lock;
-            const record =
-                lockId &&
-                !(isLaunch && changeTracker.isOwnWrite(writeId)) &&
-                (await notebook.readNote(JOURNAL_LOCK_ID));
-            if (!record || (record.lock.writeId !== lockId && changeTracker.includesWrite(record, lockId)))
-                await this.lockEntry(transaction);
-        };
-        await this.#entries.updateEntries((summary) => !summary.isLocked, lockUnlessRemoved);
+        await this.#entries.updateEntries(
+            (summary) => !summary.isLocked && isSelected(summary),
+            (transaction) => this.#lockUnlessRemoved(transaction),
+        );
+    }
+
+    /** While another device removes the journal's lock, its entries can arrive before the journal's own record. */
+    async #lockUnlessRemoved(transaction, passwordKey) {
+        const { notebook, changeTracker } = this.#dependencies;
+        const { removedJournalLockId: lockId, writeId } = transaction.note.lock;
+        if (lockId && !changeTracker.isOwnWrite(writeId)) {
+            const record = await notebook.readNote(JOURNAL_LOCK_ID);
+            if (record.lock.writeId === lockId || !changeTracker.includesWrite(record, lockId)) return;
+        }
+        await this.lockEntry(transaction, passwordKey);
     }
 
     /** Returns the journal's lock. If its record is damaged, an entry's lock verifies the same password. */
@@ -238,7 +261,7 @@ export class JournalLock extends Observable {
             !hasLock || (keysBySalt.has(salt) && (salt !== passwordKey.salt || needsCompletion));
         const encryptEntry = (transaction) => {
             const { lock } = transaction.note;
-            if (!isLocked(lock)) return this.lockEntry(transaction, passwordKey);
+            if (!isLocked(lock)) return this.#lockUnlessRemoved(transaction, passwordKey);
             return lock.salt === passwordKey.salt
                 ? completeLockedNote(transaction)
                 : lockEntryWithKey(transaction, passwordKey);

@@ -43,7 +43,7 @@ export class Maintenance {
     }
 
     runAfterPull() {
-        return this.#runTask(() => this.#dependencies.journalLock.lockRemainingEntries());
+        return this.#runTask(() => this.#dependencies.journalLock.lockChangedEntries());
     }
 
     async #runTask(task) {
@@ -57,7 +57,7 @@ export class Maintenance {
         for (const { id, hasPlaintextVersions } of notebook.summaries.values()) {
             if (hasPlaintextVersions) await versions.encryptInBackground(id);
         }
-        await this.#runTask(() => journalLock.lockRemainingEntries({ isLaunch: true }));
+        await this.#runTask(() => journalLock.lockRemainingEntries());
         await this.#runTask(() => this.#verifyRecentNotes());
         await this.#runTask(() => deletedNotes.eraseExpiredNotes());
         await this.#runTask(() => biometricKeys.deleteStaleKeys());

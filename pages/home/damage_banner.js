@@ -25,12 +25,13 @@ function describeDamage({ damagedIds, summaries }) {
     return `${names.join(', ')}${others} ${damaged.length === 1 ? 'is' : 'are'} damaged.`;
 }
 
-/** Reports an incomplete migration, damaged notes, lost settings, and a closed note whose text could not be stored. */
+/** Reports whatever could not be read from storage, or written to it. */
 export default function DamageBanner() {
-    const { notebook, settings, sessions, migration } = useServices();
+    const { notebook, settings, sessions, migration, versions } = useServices();
     const { present, attempt } = useOverlays();
     const isMigrated = useObserved(migration, ({ isComplete }) => isComplete);
     const actions = useNoteActions();
+    const hasUnencryptedHistory = useObserved(versions, ({ unencryptedIds }) => unencryptedIds.size > 0);
     const damageMessage = useObserved(notebook, describeDamage);
     const unsavedNote = useObserved(sessions, () => sessions.findUnsavedNote());
     const [dismissedMessage, setDismissedMessage] = useState(null);
@@ -55,6 +56,13 @@ export default function DamageBanner() {
                     message={damageMessage}
                     detail="Nothing was deleted. Open it to see what can be recovered."
                     actions={[{ title: 'Dismiss', run: () => setDismissedMessage(damageMessage) }]}
+                />
+            )}
+            {hasUnencryptedHistory && (
+                <Banner
+                    {...alertProps}
+                    message="Part of a locked note’s history isn’t encrypted yet."
+                    detail="Free some storage. Bareleaf keeps trying."
                 />
             )}
             {hasLostSettings && (

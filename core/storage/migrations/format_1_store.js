@@ -60,7 +60,8 @@ async function needsCopy(store, id, records) {
 }
 
 /** Copies the settings that are not stored yet. Returns whether every one was readable. */
-async function copySettings({ store, legacyKeys }, reader, isRetry) {
+async function copySettings({ store, legacyStorage, legacyKeys, isRetry }) {
+    const reader = new Format1Reader(legacyStorage);
     const writer = new VerifiedWriter(store);
     for (const key of SETTING_KEYS) {
         if (isRetry && (await store.read(key)).status !== 'absent') continue;
@@ -72,7 +73,7 @@ async function copySettings({ store, legacyKeys }, reader, isRetry) {
 }
 
 /** Copies every readable value of the shards, or of `retryShards` if given. Returns the shards that are incomplete. */
-async function copyShards({ store, legacyStorage, legacyKeys, onProgress }, retryShards) {
+async function copyShards({ store, legacyStorage, legacyKeys, isRetry, onProgress }, retryShards) {
     const writer = new VerifiedWriter(store);
     const { value: syncSetting } = await store.read('sync');
     const hasJoined = Boolean(syncSetting?.enabled || syncSetting?.tokenHash);
@@ -83,7 +84,7 @@ async function copyShards({ store, legacyStorage, legacyKeys, onProgress }, retr
         const reader = new Format1Reader(legacyStorage);
         for (const source of await reader.readShard(shardKeys)) {
             const records = await convertNoteRecords(source, { hasJoined });
-            if (!retryShards || (await needsCopy(store, source.id, records))) await writer.addRecords(records);
+            if (!isRetry || (await needsCopy(store, source.id, records))) await writer.addRecords(records);
         }
         if (reader.hasFailedReads) incompleteShards.push(shardKeys[0].shard);
     }
@@ -116,12 +117,13 @@ export async function eraseLegacyStore({ store, legacyStorage }) {
  * Returns whether the migration is complete. If a legacy value can't be read, the rest is copied, the legacy store
  * stays as it is, and the next launch tries `retryShards` again.
  */
-export async function migrateFormat1Store({ store, legacyStorage, formatRecord, onProgress }) {
-    const context = { store, legacyStorage, legacyKeys: await legacyStorage.keys(), onProgress };
+export async function migrateFormat1Store({ store, legacyStorage, formatRecord, formatStatus, onProgress }) {
+    const isRetry = formatStatus !== 'absent';
+    const context = { store, legacyStorage, legacyKeys: await legacyStorage.keys(), isRetry, onProgress };
     if (!formatRecord && context.legacyKeys.length === 0) return initializeStore(store).then(() => true);
     if (!formatRecord) await checkReadable(context);
     if (!formatRecord || formatRecord.retryShards) {
-        const hasAllSettings = await copySettings(context, new Format1Reader(legacyStorage), Boolean(formatRecord));
+        const hasAllSettings = await copySettings(context);
         const retryShards = await copyShards(context, formatRecord?.retryShards);
         if (!hasAllSettings || retryShards.length > 0) {
             await store.commit([[FORMAT_KEY, { format: 2, isIncomplete: true, retryShards }]]);

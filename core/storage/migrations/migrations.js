@@ -31,7 +31,7 @@ export class StoreMigration extends Observable {
 
     /** A store with no format record is new, or has lost that record. */
     async run() {
-        const { value: formatRecord } = await this.#dependencies.store.read(FORMAT_KEY, (value) =>
+        const { value: formatRecord, status: formatStatus } = await this.#dependencies.store.read(FORMAT_KEY, (value) =>
             Number.isInteger(value.format),
         );
         if (formatRecord?.format > CURRENT_FORMAT) {
@@ -43,7 +43,8 @@ export class StoreMigration extends Observable {
         const completeFormat = formatRecord ? formatRecord.format - (formatRecord.isIncomplete ? 1 : 0) : 1;
         try {
             for (const migration of MIGRATIONS.filter(({ fromFormat }) => fromFormat >= completeFormat)) {
-                if (!(await migration.migrateStore({ ...this.#dependencies, formatRecord }))) this.isComplete = false;
+                if (!(await migration.migrateStore({ ...this.#dependencies, formatRecord, formatStatus })))
+                    this.isComplete = false;
             }
         } catch (error) {
             if (error.code !== 'storage-full') throw createUnreadableStoreError(error);
