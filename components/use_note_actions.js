@@ -39,7 +39,9 @@ function createNoteActions(services, overlays, navigation) {
         } catch (error) {
             if (error.code !== 'damaged' || !notebook.damagedIds.has(id)) throw error;
             const recoveredId = await present(DamagedNoteSheet, { id });
-            return recoveredId && openNote(recoveredId);
+            if (!recoveredId) return null;
+            await services.maintenance.lockChangedEntries();
+            return openNote(recoveredId);
         }
     }
 

@@ -6,6 +6,9 @@ import { getDisplayTitle, isListed } from './note_summary.js';
 
 const FILE_NAME = 'plainnotes-backup.json';
 
+/** Returns whether the note of `summary` is locked or erased, so that no cached file may hold its text. */
+const isSecret = (summary) => summary.isLocked || (summary.isDeleted && !summary.deletedAt);
+
 function createBackupEntry(note, summary) {
     const { id, createdAt, content, flags } = note;
     const { text, lock } = unwrapText(content, note.lock);
@@ -39,7 +42,7 @@ export class Backup {
         this.#dependencies = { notebook, files, clock, diagnostics, saveOpenNotes };
         this.#clearFiles();
         notebook.subscribe(
-            ({ summary, previous }) => summary.isLocked && previous && !previous.isLocked && this.#clearFiles(),
+            ({ summary, previous }) => previous && isSecret(summary) && !isSecret(previous) && this.#clearFiles(),
         );
     }
 
@@ -54,7 +57,7 @@ export class Backup {
         const file = files.create(FILE_NAME);
         const append = (text) => {
             if (clearCount !== this.#clearCount)
-                throw new UserFacingError('changed', 'A note was locked meanwhile. Export again.');
+                throw new UserFacingError('changed', 'A note was locked or erased meanwhile. Export again.');
             file.append(text);
         };
         const leftOut = [];

@@ -42,8 +42,10 @@ export class JournalEntries {
         const applyChange = (id) => notebook.update(id, change, { keyring: [...keyring] });
         const updateEntry = async ({ id, isLocked }) => {
             await applyChange(id).catch(ignoreUnreadableText);
-            if (!isLocked && notebook.damagedIds.has(id) && (await damagedNotes.recoverCorruptNote(id)))
+            if (!isLocked && notebook.damagedIds.has(id)) {
+                await damagedNotes.recoverCorruptNote(id);
                 await applyChange(id);
+            }
             await versions.encryptPlaintextVersions(id);
         };
         return this.#enqueue('entries', async () => {

@@ -153,17 +153,17 @@ export class JournalLock extends Observable {
     }
 
     /**
-     * Locks the entries that have just been received, or not yet sent. Any other is left to the device that set the
+     * Locks the entries that are just received, unsent or deleted. Any other is left to the device that set the
      * lock, whose copy is on its way: locking it here too would leave its history under a lock that then loses.
      */
     lockChangedEntries() {
         const changedIds = this.#changedEntryIds;
         this.#changedEntryIds = new Set();
-        return this.#lockEntries(({ id, isPending }) => !this.#isDisabling && (isPending || changedIds.has(id)));
+        return this.#lockEntries(({ id, isPending, isDeleted }) => isPending || isDeleted || changedIds.has(id));
     }
 
     async #lockEntries(isSelected) {
-        if (!this.isEnabled) return;
+        if (!this.isEnabled || this.#isDisabling) return;
         await this.#entries.updateEntries(
             (summary) => !summary.isLocked && isSelected(summary),
             (transaction) => this.#lockUnlessRemoved(transaction),

@@ -1,11 +1,15 @@
 import { inBatches } from '../queue.js';
 import { READ_BATCH_LIMITS } from './notebook.js';
 
+/** How long a device waits for the locked entries of the device that locked the journal, before it locks its own. */
+const LOCKED_ENTRIES_TIMEOUT_MS = 15_000;
+
 /** The work that no screen waits for. A task that fails is logged, and runs again at its next occasion. */
 export class Maintenance {
     /** Resolves once the tasks that follow a launch have run. */
     launchTasks;
     #dependencies;
+    #cancelJournalTask = null;
 
     constructor({
         notebook,
@@ -43,6 +47,17 @@ export class Maintenance {
     }
 
     runAfterPull() {
+        const { journalLock, clock } = this.#dependencies;
+        this.#cancelJournalTask?.();
+        if (journalLock.isEnabled) {
+            this.#cancelJournalTask = clock.after(LOCKED_ENTRIES_TIMEOUT_MS, () =>
+                this.#runTask(() => journalLock.lockRemainingEntries()),
+            );
+        }
+        return this.lockChangedEntries();
+    }
+
+    lockChangedEntries() {
         return this.#runTask(() => this.#dependencies.journalLock.lockChangedEntries());
     }
 
