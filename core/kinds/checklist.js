@@ -91,15 +91,6 @@ export function asItem(line) {
 /** Returns the line of an unticked item with the indentation and box style of `item`. */
 export const writeSibling = (item, words) => `${item.lead}[${item.mark && ' '}] ${words}`;
 
-/** Returns the change that toggles the box on line number `line`. */
-export function tick(text, line) {
-    let start = 0;
-    for (let passed = 0; passed < line; passed++) start = lineEnd(text, start) + 1;
-    const row = readRow(text.slice(start, lineEnd(text, start)));
-    const from = start + row.lead.length + 1;
-    return { from, to: from + row.mark.length, insert: row.done ? ' ' : 'x' };
-}
-
 /** Returns whether `line` is a ticked item, or undefined if it is no item. It runs on every line at every save. */
 export function readDone(line) {
     // Comparing the usual prefixes is several times as fast as a pattern on Hermes.

@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { progressOf, readChecklist, tick, writeChecklist } from '../../../core/kinds/checklist.js';
+import { progressOf, readChecklist, setDone, writeChecklist } from '../../../core/kinds/checklist.js';
 import { MAKE_ITEMS_BELOW_NAME } from '../../../core/kinds/checklist_actions.js';
 import { KINDS } from '../../../core/kinds/kinds.js';
 import { applyChange, caretAt } from '../../../core/text/change.js';
 import { planTool } from '../../../core/text/tools.js';
 import { runs } from '../../support/random.js';
 import { awkwardText } from '../../support/texts.js';
-
-const after = (text, edit, ...rest) => applyChange(text, edit(text, ...rest));
 
 function run(title, text, options) {
     const tool = [...KINDS.list.actions, ...KINDS.list.lineTools(text)].find((each) => each.title === title);
@@ -35,7 +33,7 @@ test('every way of typing a box is read, and a tick changes only the box', () =>
         [true, true, true, true, false],
     );
     assert.equal(
-        [0, 1, 2, 3].reduce((now, line) => after(now, tick, line), text),
+        writeChecklist(readChecklist(text).map((row) => setDone(row, !row.done))),
         '- [x] a\n[x] b\n[x]c\n\t* [ ] d\n[x](link)',
     );
 });
