@@ -36,7 +36,7 @@ export default function EditorPage({ route }) {
     const isKeyboardVisible = useKeyboardVisibility();
     const { width } = useWindowDimensions();
     const shared = { note, actions, readOnly };
-    const toolbarActions = useToolbarActions(shared);
+    const toolbarActions = useToolbarActions({ ...shared, isFinding });
     const { Bar, Body, fieldProps } = view;
     const showsKeyRow = isTyping && !readOnly && !isFinding;
     const keyRowAction = showsKeyRow && isKeyboardVisible && width >= MIN_WIDTH_WITH_TOOLS && toolbarActions.tools;
@@ -63,7 +63,8 @@ export default function EditorPage({ route }) {
                 <MoreMenu
                     {...shared}
                     view={view}
-                    showsText={showsText && !isFinding}
+                    showsText={showsText}
+                    isFinding={isFinding}
                     toolbarItems={isKeyboardVisible ? toolbarItems.filter((item) => item !== keyRowAction) : []}
                     isLong={isLong}
                     onFind={openFind}

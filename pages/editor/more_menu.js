@@ -11,6 +11,7 @@ export default function MoreMenu({
     readOnly,
     view,
     showsText,
+    isFinding,
     isLong,
     toolbarItems,
     onFind,
@@ -43,10 +44,14 @@ export default function MoreMenu({
         !readOnly && { title: 'Paste', run: pasteClipboard },
         { title: 'Wrap lines', checked: wrapsLines, run: () => note.setWrapLines(!wrapsLines) },
     ].filter(Boolean);
-    const items = [
+    const bodyItems = [
         ...(readOnly ? [] : view.menu(note, { services, present })),
         { title: 'Find', run: onFind },
         ...(showsText ? textItems : []),
+    ];
+    const items = [
+        // Find covers the body, and with it the caret.
+        ...(isFinding ? [] : bodyItems),
         ...toolbarItems.filter(({ disabled }) => !disabled),
         { title: pinned ? 'Unpin' : 'Pin', run: () => actions.setFlags(id, { pinned: !pinned }) },
         { title: 'Read-only', checked: readOnly, run: () => actions.setFlags(id, { readOnly: !readOnly }) },

@@ -12,6 +12,7 @@ import { caretAt, carrySelection, clampOffset, getRangeLength } from '../../core
 import { lineEnd, lineStart } from '../../core/text/lines.js';
 import { GUTTER, ROW, TARGET } from '../../palette.js';
 
+const BUTTON_PADDING = 8;
 const MARK_HINT = 'Tap the last line, or reach it with Go to.';
 const OVERSIZED_HINT = 'To copy or cut this much, use these:';
 
@@ -107,6 +108,12 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
 const useStyles = themed((palette) => ({
     bar: { paddingStart: GUTTER, backgroundColor: palette.card },
     hint: { paddingTop: 8, paddingEnd: GUTTER },
-    buttons: { ...ROW, flex: 1, flexWrap: 'wrap', columnGap: 12 },
-    button: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+    buttons: { ...ROW, flex: 1, flexWrap: 'wrap', marginStart: -BUTTON_PADDING },
+    button: {
+        minWidth: TARGET,
+        minHeight: TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: BUTTON_PADDING,
+    },
 }));

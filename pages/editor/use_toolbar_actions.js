@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/services_context.js';
 import { useTools } from './tools/use_tools.js';
 
 /** Returns the toolbar's `{ title, icon, disabled, run }` by id, in the toolbar's order. */
-export function useToolbarActions({ note, actions, readOnly }) {
+export function useToolbarActions({ note, actions, readOnly, isFinding }) {
     const navigation = useNavigation();
     const { shareText } = useServices();
     const { present, notify, attempt } = useOverlays();
@@ -40,6 +40,7 @@ export function useToolbarActions({ note, actions, readOnly }) {
         duplicate: createAction('Duplicate', 'plus-box-multiple-outline', () => actions.duplicate(note.id)),
         tools: createAction('Tools', 'auto-fix', openTools, { disabled: readOnly }),
         history: createAction('History', 'history', () => navigation.navigate('History', { id: note.id })),
-        dictate: createAction('Dictate', 'microphone-outline', openDictation, { disabled: readOnly }),
+        // Find shows no caret to dictate at.
+        dictate: createAction('Dictate', 'microphone-outline', openDictation, { disabled: readOnly || isFinding }),
     };
 }

@@ -113,3 +113,11 @@ test('Find forgets a locked note’s query when that note closes', async ({ app 
     await app.choose('More', 'Find');
     await expect(app.field('Find text')).toHaveValue('');
 });
+
+test('Find offers nothing that inserts at the hidden caret', async ({ app }) => {
+    await app.start('cat');
+    await app.choose('More', 'Find');
+    await expect(app.button('Dictate')).toBeDisabled();
+    await app.press('More');
+    await expect(app.page.getByRole('menuitem')).toHaveText(['Pin', 'Read-only', 'Lock', 'Delete']);
+});
