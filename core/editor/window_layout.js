@@ -7,6 +7,8 @@ import { getStartAfter } from './window_bounds.js';
 const BOTTOM_PADDING = 16;
 // The blank space above may be this many times larger or smaller than its estimate before it is corrected.
 const MAX_DENSITY_ERROR = 2;
+// A smaller gap, in points, gets no new window. Otherwise rounding errors would add and drop one without end.
+const MIN_NEW_WINDOW_GAP = 2;
 const TRACKED_LENGTH = 60;
 
 export const findPlacement = ({ placements }, offset) =>
@@ -15,14 +17,16 @@ export const findPlacement = ({ placements }, offset) =>
 /** Returns the adjoining placements that cover `minY` to `maxY`, given the `top` of `anchorWindow`. */
 function placeRun(windows, geometry, anchorWindow, top, { minY, maxY }) {
     const run = [{ window: anchorWindow, top, bottom: top + geometry.getHeight(anchorWindow) }];
+    const drawnWindows = windows.all;
+    const shouldPlace = (window, gap) => window && (gap >= MIN_NEW_WINDOW_GAP || drawnWindows.includes(window));
     while (run[0].top > minY) {
         const window = windows.getWindowBefore(run[0].window);
-        if (!window) break;
+        if (!shouldPlace(window, run[0].top - minY)) break;
         run.unshift({ window, top: run[0].top - geometry.getHeight(window), bottom: run[0].top });
     }
     while (run.at(-1).bottom < maxY) {
         const window = windows.getWindowAfter(run.at(-1).window);
-        if (!window) break;
+        if (!shouldPlace(window, maxY - run.at(-1).bottom)) break;
         run.push({ window, top: run.at(-1).bottom, bottom: run.at(-1).bottom + geometry.getHeight(window) });
     }
     return run;

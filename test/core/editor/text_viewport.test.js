@@ -15,6 +15,14 @@ const MEASURE_PASSES = 6;
 const splitRows = (text) => text.split('\n').flatMap((line) => line.match(/.{1,40}\u200B?/g) ?? ['']);
 const measureHeight = (text) => splitRows(text).length * METRICS.rowHeight;
 
+function measureViewport(viewport, getHeight) {
+    const { fields, probeText } = viewport;
+    viewport.applyMeasurements({
+        windowHeights: new Map(fields.windows.all.map((window) => [window, getHeight(window.text)])),
+        probe: probeText && { text: probeText, height: getHeight(probeText) },
+    });
+}
+
 /** Opens `text` in a view that wraps at 40 columns. `getVisibleRows()` draws and measures, as the text view does. */
 function openView(text, { viewState, selection } = {}) {
     const opened = createUnsavedNote(text, { viewState });
@@ -23,13 +31,7 @@ function openView(text, { viewState, selection } = {}) {
     viewport.connect();
 
     function getVisibleRows() {
-        for (let pass = 0; pass < MEASURE_PASSES; pass++) {
-            const { fields, probeText } = viewport;
-            viewport.applyMeasurements({
-                windowHeights: new Map(fields.windows.all.map((window) => [window, measureHeight(window.text)])),
-                probe: probeText && { text: probeText, height: measureHeight(probeText) },
-            });
-        }
+        for (let pass = 0; pass < MEASURE_PASSES; pass++) measureViewport(viewport, measureHeight);
         return viewport.layout.placements.flatMap(({ window, top }) => {
             const firstRow = Math.round((viewport.scrollY.value - top) / METRICS.rowHeight + 0.01);
             return splitRows(window.text).slice(Math.max(0, firstRow), Math.max(0, firstRow + ROW_COUNT));
@@ -122,4 +124,18 @@ test('a window in a long paragraph starts at a wrapped row', () => {
 
 test('a window never starts inside an emoji', () => {
     assert.equal(findWindowStart('👋🏽'.repeat(1000), 3001, 37) % '👋🏽'.length, 0);
+});
+
+test('a measured layout keeps its windows, even where one ends exactly at the overscan', () => {
+    const { note, clock } = createUnsavedNote(`${'x'.repeat(1100)}\n`.repeat(300));
+    const measureUnwrappedHeight = (text) => text.split('\n').length * METRICS.rowHeight;
+    for (let topOffset = 0; topOffset < 120_000; topOffset += 1000) {
+        note.setViewState({ topOffset });
+        const viewport = new TextViewport(note, clock, { ...METRICS, wrapLines: false });
+        const keysByPass = Array.from({ length: MEASURE_PASSES }, () => {
+            measureViewport(viewport, measureUnwrappedHeight);
+            return viewport.fields.windows.all.map(({ key }) => key);
+        });
+        assert.deepEqual(keysByPass.at(-1), keysByPass.at(-2), `topOffset ${topOffset}`);
+    }
 });
