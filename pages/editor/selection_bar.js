@@ -70,7 +70,11 @@ export default function SelectionBar({ note, readOnly, mark, onMarkChange }) {
         !mark && { title: 'Copy', label: 'Copy selection', run: copySelection },
         !mark && !readOnly && { title: 'Cut', label: 'Cut selection', run: cutSelection },
         !mark && !readOnly && { title: 'Delete', label: 'Delete selection', run: () => note.replaceSelection('') },
-        !isAllSelected && { title: 'Select all', run: () => finishSelecting({ start: 0, end: note.text.length }) },
+        !isAllSelected && {
+            title: mark ? 'Select all' : 'All',
+            label: 'Select all',
+            run: () => finishSelecting({ start: 0, end: note.text.length }),
+        },
     ].filter(Boolean);
     return (
         <View role="toolbar" style={styles.bar}>
