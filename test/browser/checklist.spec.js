@@ -164,3 +164,9 @@ test('dictation from the Lists tile makes an item', async ({ app }) => {
     await dictate(app);
     await expectText(app, /^- \[ \] This is/);
 });
+
+test('a line of 60,000 characters is not put in a field', async ({ app }) => {
+    await startList(app, 'word '.repeat(12_000));
+    await app.sees('Too long to edit here. Use Text.');
+    await expect(app.field('List name')).toBeHidden();
+});
