@@ -12,6 +12,13 @@ export async function keepDamagedBytes(transaction) {
     await (await transaction.getHistory()).addVersion({ reason: 'damaged', text: createPlaintext(damage.json) });
 }
 
+/** Returns what is left of the body in a corrupt record's `json`, or all of it if no body can be found. */
+function extractBody(json) {
+    const [, afterBodyStart = json] = json.split('"body":"');
+    const [escapedBody] = afterBodyStart.split('","writeId":');
+    return escapedBody.replace(/\\["\\nt]/g, (escape) => JSON.parse(`"${escape}"`));
+}
+
 /** Returns the newest stored text that can be read: a version or the merge base, or else the corrupt bytes. */
 async function findNewestText(transaction) {
     const history = await transaction.getHistory();
@@ -22,7 +29,7 @@ async function findNewestText(transaction) {
         if (version) return baseText && version.savedAt <= base.content.updatedAt ? baseText : version.text;
     }
     const { damage, storedSummary } = transaction;
-    return baseText ?? (damage.json && !storedSummary.isLocked ? createPlaintext(damage.json) : null);
+    return baseText ?? (damage.json && !storedSummary.isLocked ? createPlaintext(extractBody(damage.json)) : null);
 }
 
 /** Returns `note` with `storedText`, which is under the history's lock. A note with no lock needs the text's key. */

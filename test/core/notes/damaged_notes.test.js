@@ -46,6 +46,15 @@ test('recovering a damaged note keeps its bytes as a version', async () => {
     assert.equal((await phone.history(id))[0], damagedBytes);
 });
 
+test('a damaged note with no version is recovered from what is left of its text', async () => {
+    const firstLaunch = await startDevice();
+    const text = 'a "quoted" line\n'.repeat(100);
+    const id = await firstLaunch.create(text);
+    const phone = await restartWithDamage(firstLaunch, id);
+    await phone.damagedNotes.recoverNote(id);
+    assert.equal((await phone.text(id)).slice(0, 500), text.slice(0, 500));
+});
+
 test('a damaged locked note is recovered under its password', async () => {
     const { phone, id } = await startWithDamagedNote({ password: 'moss' });
     await phone.damagedNotes.recoverNote(id);
