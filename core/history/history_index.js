@@ -10,7 +10,7 @@ import { isTime } from '../clock.js';
 const hasVersionFields = (value) =>
     isTime(value?.savedAt) && typeof value.reason === 'string' && typeof value.size === 'number';
 
-export const listVersionTexts = ({ text, conflict }) => [text, ...[conflict?.base, conflict?.winner].filter(Boolean)];
+const listVersionTexts = ({ text, conflict }) => [text, ...[conflict?.base, conflict?.winner].filter(Boolean)];
 
 export const isValidVersion = (version) =>
     hasVersionFields(version) && listVersionTexts(version).every(isValidStoredText);

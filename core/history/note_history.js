@@ -7,8 +7,7 @@ import { isVersionAllowed, selectPrunedEntries } from './version_policy.js';
 
 const MAX_ENCRYPTED_BYTES_PER_TRANSACTION = 1_000_000;
 
-export const createDamagedVersionError = () =>
-    new UserFacingError('damaged', 'This version is damaged and can’t be opened.');
+const createDamagedVersionError = () => new UserFacingError('damaged', 'This version is damaged and can’t be opened.');
 
 /** One note's versions inside a transaction. Nothing is stored until the transaction commits `listChangedRecords()`. */
 export class NoteHistory {

@@ -2,7 +2,7 @@
 import { findChange } from '../text/change.js';
 import { lineEnd, lineStart } from '../text/lines.js';
 
-export const TIMED_REASON = 'autosave-interval';
+const TIMED_REASON = 'autosave-interval';
 const VERSION_INTERVAL_MS = 5 * 60_000;
 const LARGE_REMOVAL_LENGTH = 200;
 const MIN_MAJORITY_REMOVAL_LENGTH = 8;

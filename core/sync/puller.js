@@ -90,8 +90,14 @@ export class Puller {
     }
 
     async #applyPage(pageRecords, onApplied) {
-        for (const records of inBatches(pageRecords, SLICE_LIMITS)) {
-            await this.applyRecords(records);
+        const slices = [...inBatches(pageRecords, SLICE_LIMITS)];
+        let decryptedRecords = await this.#decryptRecords(slices[0] ?? []);
+        for (const [index, records] of slices.entries()) {
+            // The next slice is decrypted while storage writes this one.
+            [decryptedRecords] = await Promise.all([
+                this.#decryptRecords(slices[index + 1] ?? []),
+                this.#storeRecords(decryptedRecords),
+            ]);
             onApplied?.(records.length);
             await this.#dependencies.yieldOrAbort();
         }
