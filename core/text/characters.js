@@ -1,3 +1,5 @@
+const HIGH_SURROGATE = /[\uD800-\uDBFF]/;
+
 /** True where `offset` falls between the halves of a surrogate pair. */
 export function splitsPair(text, offset) {
     return (text.charCodeAt(offset) & 0xfc00) === 0xdc00 && (text.charCodeAt(offset - 1) & 0xfc00) === 0xd800;
@@ -9,6 +11,8 @@ export function isOneCharacter(text) {
 
 /** The first `count` code points. */
 export function firstCharacters(text, count) {
+    const prefix = text.slice(0, count);
+    if (!HIGH_SURROGATE.test(prefix)) return prefix;
     let end = 0;
     for (let taken = 0; taken < count && end < text.length; taken++) end += splitsPair(text, end + 1) ? 2 : 1;
     return text.slice(0, end);
