@@ -54,12 +54,7 @@ class MemoryDatabase {
         ) {
             throw new Error('Row too big to fit into CursorWindow');
         }
-        const growth = entries.reduce(
-            (sum, [key, value]) => sum + value.length - (this.values.get(key)?.length ?? 0),
-            0,
-        );
-        if (growth > 0 && this.capacity < Infinity && this.size + growth > this.capacity)
-            throw new Error('database or disk is full');
+        if (this.capacity < Infinity) this.#checkCapacity(entries);
         this.takeStep();
         this.writeCount++;
         for (const [key, value] of entries) this.values.set(key, value.toWellFormed());
@@ -69,6 +64,14 @@ class MemoryDatabase {
         checkKeyCount(keys);
         this.takeStep();
         for (const key of keys) this.values.delete(key);
+    }
+
+    #checkCapacity(entries) {
+        const growth = entries.reduce(
+            (sum, [key, value]) => sum + value.length - (this.values.get(key)?.length ?? 0),
+            0,
+        );
+        if (growth > 0 && this.size + growth > this.capacity) throw new Error('database or disk is full');
     }
 
     takeStep() {
