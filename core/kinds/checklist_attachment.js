@@ -14,7 +14,7 @@ export const getAttachedEditor = (note) => attachedEditors.get(note);
 
 /**
  * Connects `editor` to `note`, and returns the function that disconnects it.
- * `attempt(task)` runs an edit that the note may refuse, and reports the refusal instead of throwing.
+ * `attempt(task)` runs an edit that the note may refuse, and reports the error instead of throwing.
  */
 export function attachEditor(note, editor, attempt) {
     function readNote() {

@@ -11,7 +11,7 @@ import { FakeClock } from '../../support/fake_clock.js';
 import { ADDRESS } from '../../support/fleet.js';
 import { runs } from '../../support/random.js';
 
-const refusal = (error) => assert.ok(error instanceof UserFacingError, error);
+const assertUserFacing = (error) => assert.ok(error instanceof UserFacingError, error);
 const remoteOn = (fetch, clock = new FakeClock()) =>
     createHttpCloud({ fetch, clock, crypto }).connect(ADDRESS, 'token', { seen: 0 });
 const anyRecord = () => ({ id: randomUUID(), deleted: false, payload: 'AAAA' });
@@ -50,7 +50,7 @@ test('an address is forgiven its spaces, slash and scheme, but not plain http to
     }
 });
 
-test('any reply gives a value or a refusal', async () => {
+test('any reply gives a value or a user-facing error', async () => {
     const junk = fc.jsonValue({ maxDepth: 2 });
     const nearly = fc.record(
         {
@@ -71,9 +71,9 @@ test('any reply gives a value or a refusal', async () => {
         async (status, text) => {
             const remote = remoteOn(async () => new Response(text, { status }));
             const isOutcome = ({ revision, conflict }) => assert.ok(conflict || Number.isInteger(revision));
-            await remote.pull(0).then(isOutcome, refusal);
-            await remote.push(anyRecord(), 0).then(isOutcome, refusal);
-            await Promise.all([1, 2, 3].map(() => remote.push(anyRecord(), 0).then(isOutcome, refusal)));
+            await remote.pull(0).then(isOutcome, assertUserFacing);
+            await remote.push(anyRecord(), 0).then(isOutcome, assertUserFacing);
+            await Promise.all([1, 2, 3].map(() => remote.push(anyRecord(), 0).then(isOutcome, assertUserFacing)));
         },
     );
     await fc.assert(property, runs(500));
