@@ -1,11 +1,12 @@
 import { UserFacingError } from '../errors.js';
 import { inheritsKeyPairs, isLocked } from '../lock/lock.js';
 import { decryptText, getByteLength, ignoreUnreadableText, isSameStoredText, moveText } from '../lock/stored_text.js';
+import { inBatches } from '../queue.js';
 import { getHistoryKey, getVersionKey } from '../storage/keys.js';
 import { createIndexEntry, isValidVersion } from './history_index.js';
 import { isVersionAllowed, selectPrunedEntries } from './version_policy.js';
 
-const MAX_ENCRYPTED_BYTES_PER_TRANSACTION = 1_000_000;
+const BATCH_LIMITS = { count: Infinity, weight: 1_000_000, weigh: ({ size }) => size };
 
 const createDamagedVersionError = () => new UserFacingError('damaged', 'This version is damaged and can’t be opened.');
 
@@ -16,6 +17,7 @@ export class NoteHistory {
     #storedIndex;
     /** Versions by number that this transaction has written, or erased as null. */
     #changedVersions = new Map();
+    #envelopeKeys = new Map();
 
     /** `keyring` holds the password keys that the transaction may use. */
     constructor({ store, crypto, clock, preferences, keyring }, id, index) {
@@ -39,9 +41,7 @@ export class NoteHistory {
     }
 
     async readVersion(number) {
-        const version = this.#changedVersions.has(number)
-            ? this.#changedVersions.get(number)
-            : (await this.#dependencies.store.read(getVersionKey(this.#id, number), isValidVersion)).value;
+        const version = (await this.#readVersions([number])).get(number);
         if (!version) throw createDamagedVersionError();
         return version;
     }
@@ -100,16 +100,14 @@ export class NoteHistory {
 
     /** Encrypts about a megabyte of a locked note's plaintext versions. */
     async encryptPlaintextVersions() {
-        let byteCount = 0;
-        for (const entry of isLocked(this.lock) ? this.entries.filter(({ isPlaintext }) => isPlaintext) : []) {
-            if (byteCount >= MAX_ENCRYPTED_BYTES_PER_TRANSACTION) return;
-            byteCount += entry.size;
-            await this.#rewriteVersions([entry]);
-            // What could not be read or decrypted can't be encrypted, and must not stay readable.
-            this.removeEntries(
-                this.entries.filter(({ number, isPlaintext }) => number === entry.number && isPlaintext),
-            );
-        }
+        if (!isLocked(this.lock)) return;
+        const listPlaintextEntries = () => this.entries.filter(({ isPlaintext }) => isPlaintext);
+        const [batch = []] = inBatches(listPlaintextEntries(), BATCH_LIMITS);
+        await this.#rewriteVersions(batch);
+        // What could not be read or decrypted can't be encrypted, and must not stay readable.
+        this.removeEntries(
+            listPlaintextEntries().filter(({ number }) => batch.some((entry) => entry.number === number)),
+        );
     }
 
     listChangedRecords() {
@@ -129,8 +127,8 @@ export class NoteHistory {
 
     async #moveVersion({ text, conflict, ...fields }, fromLock) {
         const { crypto, keyring } = this.#dependencies;
-        const move = (storedText) =>
-            storedText && moveText(crypto, storedText, { fromLock, toLock: this.lock, keyring, isDurable: true });
+        const options = { fromLock, toLock: this.lock, keyring, isDurable: true, envelopeKeys: this.#envelopeKeys };
+        const move = (storedText) => storedText && moveText(crypto, storedText, options);
         return {
             ...fields,
             text: await move(text),
@@ -138,14 +136,26 @@ export class NoteHistory {
         };
     }
 
+    /** Returns a Map of versions by number. It has no value for one of `numbers` that is damaged or erased. */
+    async #readVersions(numbers) {
+        const storedNumbers = numbers.filter((number) => !this.#changedVersions.has(number));
+        const keys = storedNumbers.map((number) => getVersionKey(this.#id, number));
+        const results = await this.#dependencies.store.readMany(keys, isValidVersion);
+        const storedVersions = results.map(({ value }, index) => [storedNumbers[index], value]);
+        return new Map([...storedVersions, ...this.#changedVersions]);
+    }
+
     async #rewriteVersions(entries, fromLock = this.lock) {
-        for (const { number, isHeld } of entries) {
-            const version = await this.readVersion(number).catch(ignoreUnreadableText);
-            if (!version) continue;
-            const movedVersion = await this.#moveVersion(version, fromLock);
-            const movedEntry = createIndexEntry(number, movedVersion, isHeld);
-            this.#changedVersions.set(number, movedVersion);
-            this.#setEntries(this.entries.map((entry) => (entry.number === number ? movedEntry : entry)));
+        for (const batch of inBatches(entries, BATCH_LIMITS)) {
+            const versions = await this.#readVersions(batch.map(({ number }) => number));
+            for (const { number, isHeld } of batch) {
+                const version = versions.get(number);
+                if (!version) continue;
+                const movedVersion = await this.#moveVersion(version, fromLock);
+                const movedEntry = createIndexEntry(number, movedVersion, isHeld);
+                this.#changedVersions.set(number, movedVersion);
+                this.#setEntries(this.entries.map((entry) => (entry.number === number ? movedEntry : entry)));
+            }
         }
     }
 

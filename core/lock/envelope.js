@@ -23,10 +23,19 @@ export async function createKeyPair(crypto) {
     };
 }
 
-export async function encryptEnvelope(crypto, publicKey, text) {
+async function createEnvelopeKey(crypto, publicKey) {
     const ephemeralPair = await generateKeyPair(crypto);
     const keyHeader = { publicKey, ephemeralKey: await exportKey(crypto, 'raw', ephemeralPair.publicKey) };
-    const key = await deriveSharedKey(crypto, ephemeralPair.privateKey, publicKey);
+    return { keyHeader, key: await deriveSharedKey(crypto, ephemeralPair.privateKey, publicKey) };
+}
+
+/**
+ * Calls that pass the same Map as `envelopeKeys` share one key agreement for each `publicKey`.
+ * The Map's keys decrypt those envelopes, so it must not outlive the transaction that holds their plaintext.
+ */
+export async function encryptEnvelope(crypto, publicKey, text, envelopeKeys = new Map()) {
+    if (!envelopeKeys.has(publicKey)) envelopeKeys.set(publicKey, await createEnvelopeKey(crypto, publicKey));
+    const { keyHeader, key } = envelopeKeys.get(publicKey);
     return { keyHeader, ...(await encryptString(crypto, key, text)) };
 }
 

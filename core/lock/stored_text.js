@@ -57,19 +57,19 @@ export async function decryptText(crypto, storedText, outerLock, keyring) {
 }
 
 /** Stores `body` under `lock`: under its password key if `keyring` has that, and otherwise to its newest public key. */
-export async function encryptText(crypto, body, lock, keyring = []) {
+export async function encryptText(crypto, body, lock, keyring = [], envelopeKeys) {
     if (!isLocked(lock)) return createPlaintext(body);
     const passwordKey = findPasswordKey(keyring, lock);
     return passwordKey
         ? { state: 'encrypted', ...(await encryptString(crypto, passwordKey.aesKey, body)) }
-        : { state: 'enveloped', ...(await encryptEnvelope(crypto, lock.publicKeys.at(-1), body)) };
+        : { state: 'enveloped', ...(await encryptEnvelope(crypto, lock.publicKeys.at(-1), body, envelopeKeys)) };
 }
 
 /**
  * Returns `storedText`, which is under `fromLock`, in a form that is valid under `toLock`. A text that `keyring`
  * can't decrypt stays under its own lock. With `isDurable`, the result also stays valid when the password changes.
  */
-export async function moveText(crypto, storedText, { fromLock, toLock, keyring, isDurable = false }) {
+export async function moveText(crypto, storedText, { fromLock, toLock, keyring, isDurable = false, envelopeKeys }) {
     const { text, lock } = unwrapText(storedText, fromLock);
     if (text.state === 'encrypted' && lock.salt === toLock.salt && !isDurable) return text;
     if (text.state === 'enveloped' && isLocked(toLock) && toLock.publicKeys.includes(text.keyHeader.publicKey))
@@ -79,7 +79,7 @@ export async function moveText(crypto, storedText, { fromLock, toLock, keyring, 
     const body = await decryptText(crypto, text, lock, keyring).catch(ignoreUnreadableText);
     return body === null
         ? { state: 'detached', lock, text }
-        : encryptText(crypto, body, toLock, isDurable ? [] : keyring);
+        : encryptText(crypto, body, toLock, isDurable ? [] : keyring, envelopeKeys);
 }
 
 /** A rejection handler that returns null for a text that is damaged or whose key is missing. */
