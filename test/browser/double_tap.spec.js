@@ -14,6 +14,9 @@ async function tapRapidly(app, ...names) {
     await page.clock.resume();
 }
 
+// A timer that an earlier tap started on the real clock could not be paused or cancelled.
+test.beforeEach(({ app }) => app.page.clock.install());
+
 test('a double tap on Tools runs no tool', async ({ app }) => {
     await app.start('“pear”  \n\napple 🍎\napple 🍎');
     await tapRapidly(app, 'Tools', 'Tools');
