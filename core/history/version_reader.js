@@ -8,6 +8,7 @@ export class VersionReader {
     #id;
     #keyring;
     #summaries = new Map();
+    #pendingReads = new Map();
 
     static async open(versions, id, passwordKey) {
         return new VersionReader(versions, id, createKeyring(passwordKey), await versions.listVersions(id));
@@ -31,10 +32,19 @@ export class VersionReader {
         return this.#summaries.get(index);
     }
 
+    /** Neighbouring rows need the same version, so they share its read. The text is not retained after it. */
+    #readSharedText(index) {
+        if (!this.#pendingReads.has(index)) {
+            const read = this.readText(index).finally(() => this.#pendingReads.delete(index));
+            this.#pendingReads.set(index, read);
+        }
+        return this.#pendingReads.get(index);
+    }
+
     async #compareWithPrevious(index) {
-        const text = await this.readText(index);
+        const text = await this.#readSharedText(index);
         const previousText =
-            index + 1 < this.entries.length ? await this.readText(index + 1).catch(ignoreUnreadableText) : null;
+            index + 1 < this.entries.length ? await this.#readSharedText(index + 1).catch(ignoreUnreadableText) : null;
         return summariseChanges(previousText ?? '', text);
     }
 }

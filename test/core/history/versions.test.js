@@ -122,3 +122,14 @@ test('a version is summarised against the one before it', async () => {
         firstChangedLine: 'buy blue gloss paint',
     });
 });
+
+test('rows that are summarised together read each version once', async (context) => {
+    const phone = await startDevice();
+    const note = await phone.open(await phone.create('one'));
+    for (const text of ['two', 'three', 'four']) note.replaceText(text, 'tool');
+    await note.save();
+    const reader = await VersionReader.open(phone.versions, note.id, null);
+    const { mock: storageRead } = context.mock.method(phone.storage, 'read');
+    await Promise.all(reader.entries.map((_entry, index) => reader.summariseVersion(index)));
+    assert.equal(storageRead.callCount(), 3);
+});
