@@ -1,6 +1,6 @@
 // When a version is due, and which versions are kept.
 import { findChange } from '../text/change.js';
-import { lineEnd, lineStart } from '../text/lines.js';
+import { listChangedLines } from '../text/diff_summary.js';
 
 const TIMED_REASON = 'autosave-interval';
 const VERSION_INTERVAL_MS = 5 * 60_000;
@@ -9,26 +9,12 @@ const MIN_MAJORITY_REMOVAL_LENGTH = 8;
 
 const isWithinInterval = (time, otherTime) => Math.abs(time - otherTime) < VERSION_INTERVAL_MS;
 
-/** Returns the lines of `lines` that `otherLines` doesn't account for, joined. */
-function subtractLines(lines, otherLines) {
-    const counts = new Map();
-    for (const line of otherLines) counts.set(line, (counts.get(line) ?? 0) + 1);
-    const remainingLines = [];
-    for (const line of lines) {
-        if (counts.get(line) > 0) counts.set(line, counts.get(line) - 1);
-        else remainingLines.push(line);
-    }
-    return remainingLines.join('\n');
-}
-
 /** Returns how many characters of `before` are gone from `after`. Lines that only moved don't count. */
 function measureDroppedLength(before, after) {
     const change = findChange(before, after);
     if (!change) return 0;
-    const start = lineStart(before, change.from);
-    const oldLines = before.slice(start, lineEnd(before, change.to)).split('\n');
-    const newLines = after.slice(start, lineEnd(after, change.from + change.insert.length)).split('\n');
-    const lineChange = findChange(subtractLines(oldLines, newLines), subtractLines(newLines, oldLines));
+    const { removed, added } = listChangedLines(before, after, change);
+    const lineChange = findChange(removed.join('\n'), added.join('\n'));
     return Math.max(before.length - after.length, lineChange ? lineChange.to - lineChange.from : 0);
 }
 

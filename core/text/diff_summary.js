@@ -30,6 +30,12 @@ function listChangedWords(beforeText, afterText) {
 }
 
 const listTouchedLines = (text, start, end) => text.slice(lineStart(text, start), lineEnd(text, end)).split('\n');
+/** Returns the lines that `change` has `removed` and `added`, without those that only moved, and all that it `touched`. */
+export function listChangedLines(beforeText, afterText, { from, to, insert }) {
+    const touched = listTouchedLines(afterText, from, from + insert.length);
+    return { ...subtractCommonValues(listTouchedLines(beforeText, from, to), touched), touched };
+}
+
 const findNonBlankLine = (lines) => lines.find((line) => !isBlank(line));
 
 /**
@@ -39,11 +45,10 @@ const findNonBlankLine = (lines) => lines.find((line) => !isBlank(line));
 export function summariseChanges(beforeText, afterText) {
     const change = findChange(beforeText, afterText);
     if (!change) return { addedWordCount: 0, removedWordCount: 0, firstChangedLine: '' };
-    const beforeLines = listTouchedLines(beforeText, change.from, change.to);
-    const afterLines = listTouchedLines(afterText, change.from, change.from + change.insert.length);
-    const lines = subtractCommonValues(beforeLines, afterLines);
+    const lines = listChangedLines(beforeText, afterText, change);
     const words = listChangedWords(lines.removed.join('\n'), lines.added.join('\n'));
-    const line = findNonBlankLine(lines.added) ?? findNonBlankLine(lines.removed) ?? findNonBlankLine(afterLines) ?? '';
+    const line =
+        findNonBlankLine(lines.added) ?? findNonBlankLine(lines.removed) ?? findNonBlankLine(lines.touched) ?? '';
     return {
         addedWordCount: measure(words.added.join(' ')).words,
         removedWordCount: measure(words.removed.join(' ')).words,
