@@ -40,8 +40,13 @@ export class NoteHistory {
         return this.entries.filter((entry) => entry.isHeld && entry.reason === reason);
     }
 
+    /** Returns version `number`, or nothing if it is damaged or erased. */
+    async findVersion(number) {
+        return (await this.#readVersions([number])).get(number);
+    }
+
     async readVersion(number) {
-        const version = (await this.#readVersions([number])).get(number);
+        const version = await this.findVersion(number);
         if (!version) throw createDamagedVersionError();
         return version;
     }
@@ -161,7 +166,7 @@ export class NoteHistory {
 
     async #repeatsNewestVersion({ text, size }) {
         const entry = this.entries.at(-1);
-        const newest = entry?.size === size && (await this.readVersion(entry.number).catch(ignoreUnreadableText));
+        const newest = entry?.size === size && (await this.findVersion(entry.number));
         if (!newest) return false;
         if (text.state !== 'plaintext') return isSameStoredText(newest.text, text);
         return (await this.decryptText(newest.text).catch(ignoreUnreadableText)) === text.body;

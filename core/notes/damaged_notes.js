@@ -25,7 +25,7 @@ async function findNewestText(transaction) {
     const base = await transaction.readBase();
     const baseText = base && isLive(base) ? getStoredText(base) : null;
     for (const { number, reason } of [...history.entries].reverse()) {
-        const version = reason !== 'damaged' && (await history.readVersion(number).catch(ignoreUnreadableText));
+        const version = reason !== 'damaged' && (await history.findVersion(number));
         if (version) return baseText && version.savedAt <= base.content.updatedAt ? baseText : version.text;
     }
     const { damage, storedSummary } = transaction;

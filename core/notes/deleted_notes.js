@@ -1,7 +1,6 @@
 import { createChangedElsewhereError, createDamagedNoteError, UserFacingError } from '../errors.js';
 import { runWithRequestedKeys } from '../lock/keyring.js';
 import { isLocked } from '../lock/lock.js';
-import { ignoreUnreadableText } from '../lock/stored_text.js';
 import { attachText, recoverFromHistory } from './damaged_notes.js';
 import { createEmptyNote, INITIAL_WRITE_ID, isLive } from './note.js';
 
@@ -31,7 +30,7 @@ export async function restoreDeletedText(transaction, changeTracker) {
     const deletedEntry = history.listHeldEntries('deleted').at(-1);
     const { deletedWriteId } = transaction.note.content;
     for (const entry of deletedEntry ? [deletedEntry, ...[...history.entries].reverse()] : []) {
-        const version = await history.readVersion(entry.number).catch(ignoreUnreadableText);
+        const version = await history.findVersion(entry.number);
         if (!version) continue;
         const keptWriteId = version.content?.writeId ?? INITIAL_WRITE_ID;
         const writeId = changeTracker.recordRestoration(transaction, keptWriteId);
@@ -51,7 +50,7 @@ export async function supplyMissingText(transaction) {
     const { missingWriteId } = transaction.note.content;
     const history = await transaction.getHistory();
     const entry = history.entries.findLast(({ reason }) => reason === 'deleted');
-    const version = entry && (await history.readVersion(entry.number).catch(ignoreUnreadableText));
+    const version = entry && (await history.findVersion(entry.number));
     if (version?.content?.writeId !== missingWriteId) return;
     const needsPassword = !isLocked(transaction.note.lock) && version.text.state === 'detached';
     if (!needsPassword)

@@ -1,5 +1,5 @@
 import { inheritsKeyPairs, isLocked } from '../lock/lock.js';
-import { createPlaintext, ignoreUnreadableText, isSameStoredText, moveText } from '../lock/stored_text.js';
+import { createPlaintext, isSameStoredText, moveText } from '../lock/stored_text.js';
 import { combineWithoutOverlap } from '../notes/conflicts.js';
 import { keepDamagedBytes, recoverFromHistory } from '../notes/damaged_notes.js';
 import { restoreDeletedText, supplyMissingText } from '../notes/deleted_notes.js';
@@ -32,7 +32,7 @@ function isOnlyRestoration({ content, vector }, local) {
 async function takeOverConflict(history, { note, text }) {
     const { writeId } = note.content;
     const entry = history.listHeldEntries('conflict').at(-1);
-    const version = entry && (await history.readVersion(entry.number).catch(ignoreUnreadableText));
+    const version = entry && (await history.findVersion(entry.number));
     if (version?.content?.writeId !== writeId) return { ...note, content: { ...createPlaintext(text), writeId } };
     history.removeEntries([entry]);
     const baseText = version.conflict.base ?? { state: 'deleted' };
