@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useOverlays } from '../contexts/overlay_context.js';
 import { themed } from '../contexts/palette_context.js';
-import { useObserved, useServices, useWritingStyle } from '../contexts/services_context.js';
+import { useIsForeground, useServices, useWritingStyle } from '../contexts/services_context.js';
 import { startDictation } from '../core/editor/dictation.js';
 import { getUserMessage } from '../core/errors.js';
 import { CORNER, ROW } from '../palette.js';
@@ -29,7 +29,7 @@ export default function DictationSheet({ onWords, onClose }) {
     const { notify, attempt } = useOverlays();
     const copy = useCopy();
     const writing = useWritingStyle();
-    const isForeground = useObserved(services.sessions, (sessions) => sessions.isForeground);
+    const isForeground = useIsForeground();
     const [transcript, setTranscript] = useState('');
     const [failure, setFailure] = useState(null);
     const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);

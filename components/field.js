@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { themed } from '../contexts/palette_context.js';
-import { useObserved, useServices } from '../contexts/services_context.js';
+import { useIsForeground } from '../contexts/services_context.js';
 import { CORNER, ROW } from '../palette.js';
 import Announcement from './announcement.js';
 import IconButton from './icon_button.js';
@@ -11,7 +11,7 @@ import Label from './label.js';
 /** A form's field, with its label above and its error below. With `secureTextEntry` it has a button that shows the text. */
 export default function Field({ label, error, secureTextEntry = false, style, ...props }) {
     const styles = useStyles();
-    const isForeground = useObserved(useServices().sessions, (sessions) => sessions.isForeground);
+    const isForeground = useIsForeground();
     const [isFocused, setFocused] = useState(false);
     const [isRevealRequested, setRevealRequested] = useState(false);
     // The app switcher's snapshot must not contain the password.

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useObserved, useServices } from '../contexts/services_context.js';
+import { useIsForeground, useObserved } from '../contexts/services_context.js';
 import EmptyState from './empty_state.js';
 import Layer from './layer.js';
 
 /** Hides a locked note while the app is not in front, and for good once the note has locked again. */
 export default function LockCover({ note, children }) {
-    const isForeground = useObserved(useServices().sessions, (sessions) => sessions.isForeground);
+    const isForeground = useIsForeground();
     const isLocked = useObserved(note, ({ isLocked }) => isLocked);
     const isClosed = useObserved(note, ({ closed }) => closed !== null);
     const isCovered = isLocked && (isClosed || !isForeground);

@@ -14,6 +14,8 @@ export function usePreference(name) {
     return useObserved(useServices().preferences, ({ value }) => value[name]);
 }
 
+export const useIsForeground = () => useObserved(useServices().sessions, ({ isForeground }) => isForeground);
+
 export const useKeyboardVisibility = () => useObserved(useServices().keyboard, ({ isVisible }) => isVisible);
 
 /** The style of the writer's own text, at the size that they chose. */

@@ -18,3 +18,5 @@ export const createChangedElsewhereError = () =>
     new UserFacingError('changed', 'This note was just changed on another device. Open it again.');
 
 export const createTooLargeError = () => new UserFacingError('too-large', 'Note is too large');
+
+export const createReadOnlyError = () => new UserFacingError('read-only', 'This note is read-only');

@@ -1,7 +1,7 @@
-import { UserFacingError } from '../errors.js';
+import { createReadOnlyError } from '../errors.js';
 import { KINDS } from '../kinds/kinds.js';
 import { Observable } from '../observable.js';
-import { caretAt, clampOffset, findChange } from '../text/change.js';
+import { caretAt, clampOffset, findChange, isSameRange } from '../text/change.js';
 import { cleanChange } from '../text/paste.js';
 import { insertSpoken } from '../text/spoken.js';
 import { planTool } from '../text/tools.js';
@@ -33,7 +33,6 @@ export class OpenNote extends Observable {
         this.buffer = new TextBuffer(text, clock);
         this.#persistence = createPersistence({
             getText: () => this.text,
-            commitInput: () => this.commitInput(),
             applyRemoteText: (remoteText) => this.#applyRemoteText(remoteText),
             discardText: () => (this.buffer = new TextBuffer('', clock)),
             close: (reason) => this.close(reason),
@@ -111,7 +110,7 @@ export class OpenNote extends Observable {
     edit(change, options = {}) {
         if (!change || this.closed) return;
         const previousText = this.text;
-        if (this.flags.readOnly) throw new UserFacingError('read-only', 'This note is read-only');
+        if (this.flags.readOnly) throw createReadOnlyError();
         this.buffer.apply(change, options);
         this.#persistence.recordEdit({ previousText, change, reason: options.reason });
         this.#isRevealRequested = options.reveal ?? !options.reason;
@@ -137,8 +136,7 @@ export class OpenNote extends Observable {
 
     select({ start, end }) {
         // A field may report its selection before the text that goes with it.
-        if (Math.max(start, end) > this.text.length || (start === this.selection.start && end === this.selection.end))
-            return;
+        if (Math.max(start, end) > this.text.length || isSameRange({ start, end }, this.selection)) return;
         this.buffer.selection = { start: Math.min(start, end), end: Math.max(start, end) };
         this.emit();
     }

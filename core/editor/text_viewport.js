@@ -231,8 +231,7 @@ export class TextViewport extends Observable {
             topOffset: this.#topRow.offset,
             columnCount,
         };
-        const isChanged = Object.entries(position).some(([name, value]) => note.viewState[name] !== value);
-        if (this.#hasMoved && isChanged) note.setViewState(position);
+        if (this.#hasMoved) note.setViewState(position);
     }
 
     /** `anchorRows` is exact, but only for the same wrapping. Otherwise the estimated `topOffset` goes to the top. */

@@ -1,4 +1,4 @@
-import { UserFacingError } from '../errors.js';
+import { createReadOnlyError } from '../errors.js';
 import { runWithRequestedKeys } from '../lock/keyring.js';
 import { Observable } from '../observable.js';
 
@@ -30,7 +30,7 @@ export class Versions extends Observable {
     /** Erases every earlier text but those that an unresolved conflict holds. */
     clearHistory(id) {
         return this.#dependencies.notebook.update(id, async (transaction) => {
-            if (transaction.note.flags.readOnly) throw new UserFacingError('read-only', 'This note is read-only');
+            if (transaction.note.flags.readOnly) throw createReadOnlyError();
             const history = await transaction.getHistory();
             history.removeEntries(history.entries.filter((entry) => !entry.isHeld));
             await transaction.dropBaseText();

@@ -1,5 +1,5 @@
 import { createPacer } from '../clock.js';
-import { createDamagedNoteError, UserFacingError } from '../errors.js';
+import { createDamagedNoteError, createReadOnlyError } from '../errors.js';
 import { duplicateLock, isLocked } from '../lock/lock.js';
 import { decryptText, ignoreUnreadableText, moveText, unwrapText } from '../lock/stored_text.js';
 import { Observable } from '../observable.js';
@@ -17,7 +17,7 @@ const FLAGS_FROZEN_BY_READ_ONLY = ['kind', 'entryDate', 'firstLineIsLabel'];
 /** Throws if `flags` include read-only, and that forbids `changes`. */
 export function checkFlagChanges(flags, changes) {
     if (flags.readOnly && FLAGS_FROZEN_BY_READ_ONLY.some((name) => name in changes)) {
-        throw new UserFacingError('read-only', 'This note is read-only');
+        throw createReadOnlyError();
     }
 }
 

@@ -3,7 +3,7 @@ import DictationSheet from '../../components/dictation_sheet.js';
 import { useCopy } from '../../components/use_copy.js';
 import { useOverlays } from '../../contexts/overlay_context.js';
 import { useServices } from '../../contexts/services_context.js';
-import { useTools } from './tools/use_tools.js';
+import ToolsSheet from './tools/tools_sheet.js';
 
 /** Returns the toolbar's `{ title, icon, disabled, run }` by id, in the toolbar's order. */
 export function useToolbarActions({ note, actions, readOnly, isFinding }) {
@@ -11,7 +11,6 @@ export function useToolbarActions({ note, actions, readOnly, isFinding }) {
     const { shareText } = useServices();
     const { present, notify, attempt } = useOverlays();
     const copy = useCopy();
-    const openTools = useTools(note);
 
     async function shareNoteText() {
         if (note.text === '') return notify('Nothing to share');
@@ -19,6 +18,7 @@ export function useToolbarActions({ note, actions, readOnly, isFinding }) {
         if (asFile) notify('This note is too long for Android to share as text, so it was offered as a file.');
     }
 
+    const openTools = () => present(ToolsSheet, { note });
     const openDictation = () => present(DictationSheet, { onWords: (words) => note.dictate(words) });
 
     const createAction = (title, icon, task, { disabled = false, failureMessage } = {}) => ({

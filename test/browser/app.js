@@ -107,7 +107,7 @@ export class App {
     }
 
     /** Starts a cloud notebook from Home, or joins one, and returns its key. */
-    async syncWith(address, key) {
+    async syncWith(address, key, { timeout } = {}) {
         await this.press('Settings');
         await this.toggle('Cloud sync');
         await this.field('Server address').fill(address);
@@ -120,7 +120,7 @@ export class App {
             key = await this.page.getByTestId('sync-key').textContent();
             await this.press('Done');
         }
-        await this.sees('Synced');
+        await this.sees('Synced', { timeout });
         await this.press('Back');
         return key;
     }
